@@ -1,0 +1,4 @@
+export * from './amount-schema';
+export * from './amount-spec';
+export * from './decimal';
+export * from './parse-amount';

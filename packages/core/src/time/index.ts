@@ -1,0 +1,4 @@
+export * from './calendar-date';
+export * from './clock-time';
+export * from './duration';
+export * from './time-zone';
