@@ -1,0 +1,4 @@
+export * from './catalog';
+export type * from './compound-schema';
+export * from './descriptions';
+export * from './search';
