@@ -1,0 +1,3 @@
+export * from './local-tables';
+export * from './record-tables';
+export * from './sync-tables';

@@ -1,0 +1,32 @@
+import { randomUUID } from 'node:crypto';
+import { openDatabase } from '../../src/data/database/database';
+import { DEFAULT_NOW, DEFAULT_TIME_ZONE } from './record-builders';
+import { createInMemorySqlite } from './sql-js';
+
+export function createManualClock(initialTime = DEFAULT_NOW, initialTimeZone = DEFAULT_TIME_ZONE) {
+  const listeners = new Set<() => void>();
+  let now = Date.parse(initialTime);
+  let timeZone = initialTimeZone;
+  return {
+    getNow: () => now,
+    getTimeZone: () => timeZone,
+    subscribe(listener: () => void) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    setTime(time: string | number, nextTimeZone = timeZone) {
+      now = new Date(time).getTime();
+      timeZone = nextTimeZone;
+      for (const listener of listeners) listener();
+    },
+  };
+}
+
+export async function createTestDatabase() {
+  const services = {
+    sqlite: await createInMemorySqlite(),
+    clock: createManualClock(),
+    createUuid: () => randomUUID(),
+  };
+  return { ...services, database: await openDatabase(services) };
+}
