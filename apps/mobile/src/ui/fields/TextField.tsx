@@ -1,0 +1,57 @@
+import { type ReactElement, type Ref, useState } from 'react';
+import { TextInput, type TextInputProps, View } from 'react-native';
+import { Text } from '../Text';
+import { usePalette } from '../theme/hooks';
+import { CONTROL_CLASS, Field, type FieldProps } from './Field';
+
+export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
+  ref?: Ref<TextInput>;
+  /** Shown inside the field and appended to its accessible name, as in "Water (mL)". */
+  unit?: string;
+}
+
+export function TextField({
+  label,
+  hint,
+  error,
+  className,
+  unit,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const palette = usePalette();
+  const [isFocused, setIsFocused] = useState(false);
+  const isNumeric = inputProps.inputMode === 'decimal' || inputProps.inputMode === 'numeric';
+  const validBorderColor = isFocused ? palette.brand : palette.outline;
+  const borderColor = error === undefined ? validBorderColor : palette.danger;
+  return (
+    <Field label={label} hint={hint} error={error} className={className}>
+      <View
+        className={`${CONTROL_CLASS} ${inputProps.readOnly ? 'border-dashed' : ''}`}
+        style={{ borderColor, boxShadow: `0 0 0 ${isFocused ? 1 : 0}px ${borderColor}` }}
+      >
+        <TextInput
+          aria-label={unit === undefined ? label : `${label} (${unit})`}
+          placeholderTextColor={palette.muted}
+          textAlignVertical={inputProps.multiline ? 'top' : 'center'}
+          className={`min-w-0 flex-1 px-0 py-2.5 text-ink web:outline-none ${isNumeric ? 'font-monoStrong text-[18px]' : 'font-sans text-[16px]'} ${inputProps.multiline ? 'max-h-40 min-h-16' : 'min-h-[46px]'}`}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          {...inputProps}
+        />
+        {unit !== undefined && (
+          <Text aria-hidden variant="caption" color="muted">
+            {unit}
+          </Text>
+        )}
+      </View>
+    </Field>
+  );
+}

@@ -1,0 +1,32 @@
+import path from 'node:path';
+import nativewindPreset from 'nativewind/preset';
+import type { Config } from 'tailwindcss';
+import plugin from 'tailwindcss/plugin';
+import { FONT_FAMILIES, type Palette, PALETTES } from './src/ui/theme/tokens';
+
+function toCssVariables(palette: Palette): Record<string, string> {
+  return Object.fromEntries(Object.entries(palette).map(([name, color]) => [`--${name}`, color]));
+}
+
+export default {
+  content: ['app', 'src', 'dev/panel'].map((directory) =>
+    path.join(__dirname, directory, '**/*.{ts,tsx}'),
+  ),
+  presets: [nativewindPreset],
+  darkMode: 'class',
+  theme: {
+    colors: {
+      transparent: 'transparent',
+      ...Object.fromEntries(Object.keys(PALETTES.light).map((name) => [name, `var(--${name})`])),
+    },
+    fontFamily: FONT_FAMILIES,
+  },
+  plugins: [
+    plugin((api) =>
+      api.addBase({
+        ':root': toCssVariables(PALETTES.light),
+        '@media (prefers-color-scheme: dark)': { ':root': toCssVariables(PALETTES.dark) },
+      }),
+    ),
+  ],
+} satisfies Config;
