@@ -1,0 +1,40 @@
+import { type ReactElement, useState } from 'react';
+import { Pressable } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Badge } from '../../src/ui/Badge';
+import { SwitchRow } from '../../src/ui/fields/SwitchRow';
+import { Sheet } from '../../src/ui/overlays/Sheet';
+import { useDevState } from '../dev-state';
+import { BillingControls } from './BillingControls';
+import { ClockControls } from './ClockControls';
+
+export function DevPanel(): ReactElement | null {
+  const insets = useSafeAreaInsets();
+  const { showsPanelButton, failsDatabaseWrites } = useDevState();
+  const [isOpen, setIsOpen] = useState(false);
+  if (!showsPanelButton) return null;
+  return (
+    <>
+      <Pressable
+        role="button"
+        aria-label="Open dev panel"
+        onPress={() => setIsOpen(true)}
+        className="absolute right-[104px] h-14 justify-center active:opacity-60"
+        style={{ top: insets.top }}
+      >
+        <Badge label="DEV" tone="brand" />
+      </Pressable>
+      {isOpen && (
+        <Sheet title="Dev panel" onClose={() => setIsOpen(false)}>
+          <BillingControls />
+          <ClockControls />
+          <SwitchRow
+            title="Fail database writes"
+            value={failsDatabaseWrites}
+            onChange={(value) => useDevState.setState({ failsDatabaseWrites: value })}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}

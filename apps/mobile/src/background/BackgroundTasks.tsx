@@ -1,0 +1,7 @@
+import { useEntitlementRefresh } from './use-entitlement-refresh';
+
+/** Runs the tasks that are active for as long as the database is open. */
+export function BackgroundTasks(): null {
+  useEntitlementRefresh();
+  return null;
+}

@@ -1,0 +1,42 @@
+import { Stack } from 'expo-router';
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+import { useSettings } from '../../data/settings/hooks';
+import { TabBar } from '../../ui/layout/TabBar';
+import { usePalette } from '../../ui/theme/hooks';
+
+/** Every route except onboarding is in the `(main)` group, so no link bypasses the disclaimer. */
+export function RootNavigator(): ReactElement {
+  const palette = usePalette();
+  const { disclaimerAcceptedAt, onboardingCompleted } = useSettings();
+  const isOnboarded = disclaimerAcceptedAt !== null && onboardingCompleted;
+  return (
+    <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: palette.page } }}>
+      <Stack.Protected guard={isOnboarded}>
+        <Stack.Screen name="(main)" />
+      </Stack.Protected>
+      <Stack.Protected guard={!isOnboarded}>
+        <Stack.Screen name="onboarding" />
+      </Stack.Protected>
+    </Stack>
+  );
+}
+
+export function MainNavigator(): ReactElement {
+  const palette = usePalette();
+  return (
+    <Stack
+      screenOptions={{ headerShown: false, contentStyle: { backgroundColor: palette.page } }}
+    />
+  );
+}
+
+export function TabNavigator(): ReactElement {
+  const palette = usePalette();
+  return (
+    <Tabs
+      screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: palette.page } }}
+      tabBar={(props) => <TabBar {...props} />}
+    />
+  );
+}
