@@ -14,6 +14,7 @@ export const AMOUNT_SPECS = {
   // Keyboards produce either the micro sign (U+00B5) or the Greek mu (U+03BC).
   doseMcg: { unit: 'mcg', unitAliases: ['ug', '\u00b5g', '\u03bcg'], min: 1, max: 50_000 },
   doseMg: { unit: 'mg', min: 0.001, max: 50 },
+  units: { unit: 'units', unitAliases: ['unit'], min: 0.5, max: 100 },
 } satisfies Record<string, AmountSpec>;
 
 export function getDoseSpec(doseUnit: DoseUnit): AmountSpec {

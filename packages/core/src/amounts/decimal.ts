@@ -20,7 +20,7 @@ export function formatAmount(
   decimalPlaces: number = MAX_DECIMAL_PLACES,
 ): string {
   const fraction = typeof amount === 'number' ? toFraction(amount) : amount;
-  return fraction.round(decimalPlaces).toString();
+  return fraction.round(decimalPlaces).toString(decimalPlaces);
 }
 
 export function toDoseMcg(amount: number, doseUnit: DoseUnit): number {
