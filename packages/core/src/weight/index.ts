@@ -1,0 +1,2 @@
+export * from './weight-chart';
+export * from './weight-units';
