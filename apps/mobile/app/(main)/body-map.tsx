@@ -1,0 +1,1 @@
+export { BodyMapScreen as default } from '../../src/features/body-map/BodyMapScreen';
