@@ -3,14 +3,22 @@ import { registerRootComponent } from 'expo';
 import { randomUUID } from 'expo-crypto';
 import type { ReactElement } from 'react';
 import { Root } from './src/Root';
+import { asyncStorageFlags } from './src/services/async-storage-flags';
+import { expoPhotoPicker } from './src/services/expo-photo-picker';
 import { expoSqlite } from './src/services/expo-sqlite';
+import { healthStore } from './src/services/health-store';
+import { createPhoneServices } from './src/services/phone-services';
 import type { Services } from './src/services/services';
 import { systemClock } from './src/services/system-clock';
 
 const services: Services = {
+  ...createPhoneServices(),
   sqlite: expoSqlite,
   clock: systemClock,
   createUuid: randomUUID,
+  flags: asyncStorageFlags,
+  photoPicker: expoPhotoPicker,
+  health: healthStore,
   billing: null,
 };
 

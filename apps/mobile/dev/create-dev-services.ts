@@ -1,15 +1,36 @@
 import { randomUUID } from 'expo-crypto';
+import { Platform } from 'react-native';
+import { asyncStorageFlags } from '../src/services/async-storage-flags';
+import { expoPhotoPicker } from '../src/services/expo-photo-picker';
 import { expoSqlite } from '../src/services/expo-sqlite';
-import type { Services } from '../src/services/services';
+import type { DeviceServices, Services } from '../src/services/services';
+import { createBrowserServices } from './browser/browser-services';
+import { useDevState } from './dev-state';
 import { billingStandIn } from './stand-ins/billing';
 import { adjustableClock } from './stand-ins/clock';
+import { injectAirplaneMode } from './stand-ins/connectivity';
+import { createHealthStandIn } from './stand-ins/health';
 import { injectWriteFailures } from './stand-ins/sqlite';
 
-export function createDevServices(): Services {
+async function createDeviceServices(): Promise<DeviceServices> {
+  if (Platform.OS === 'web') return createBrowserServices();
+  // The phone adapters call native modules when they are imported.
+  const { createPhoneServices } = await import('../src/services/phone-services');
+  return createPhoneServices();
+}
+
+export async function createDevServices(): Promise<Services> {
+  await useDevState.persist.rehydrate();
+  const deviceServices = await createDeviceServices();
   return {
+    ...deviceServices,
+    connectivity: injectAirplaneMode(deviceServices.connectivity),
     sqlite: injectWriteFailures(expoSqlite),
     clock: adjustableClock,
     createUuid: randomUUID,
+    flags: asyncStorageFlags,
+    photoPicker: expoPhotoPicker,
+    health: createHealthStandIn(useDevState),
     billing: billingStandIn,
   };
 }

@@ -3,23 +3,29 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { DEV_STATE_STORAGE_KEY } from './automation/automation-api';
+import { DEFAULT_HEALTH_STATE, type HealthStandInState } from './stand-ins/health';
+import { DEFAULT_NOTIFIER_STATE, type NotifierStandInState } from './stand-ins/notifier';
 
 /** The persisted configuration of the stand-ins. */
-export interface DevState {
+export interface DevState extends NotifierStandInState, HealthStandInState {
   showsPanelButton: boolean;
   clockOffsetMs: number;
   /** Null selects the device's zone. */
   timeZone: string | null;
   failsDatabaseWrites: boolean;
+  isAirplaneMode: boolean;
   billingMode: 'succeed' | 'cancel' | 'fail';
   storeEntitlement: Entitlement;
 }
 
 const DEFAULT_DEV_STATE: DevState = {
+  ...DEFAULT_NOTIFIER_STATE,
+  ...DEFAULT_HEALTH_STATE,
   showsPanelButton: true,
   clockOffsetMs: 0,
   timeZone: null,
   failsDatabaseWrites: false,
+  isAirplaneMode: false,
   billingMode: 'succeed',
   storeEntitlement: FREE_ENTITLEMENT,
 };
@@ -27,6 +33,7 @@ const DEFAULT_DEV_STATE: DevState = {
 export const useDevState = create<DevState>()(
   persist(() => DEFAULT_DEV_STATE, {
     name: DEV_STATE_STORAGE_KEY,
+    skipHydration: true,
     storage: createJSONStorage(() => AsyncStorage),
   }),
 );

@@ -1,22 +1,16 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
-import { type ReactElement, useSyncExternalStore } from 'react';
+import { type ReactElement, use } from 'react';
 import { Root } from '../src/Root';
 import { AutomationBridge } from './automation/AutomationBridge';
 import { createDevServices } from './create-dev-services';
-import { useDevState } from './dev-state';
 import { DevPanel } from './panel/DevPanel';
 
-const services = createDevServices();
+const servicesPromise = createDevServices();
 
-function DevApp(): ReactElement | null {
-  const isHydrated = useSyncExternalStore(
-    useDevState.persist.onFinishHydration,
-    useDevState.persist.hasHydrated,
-  );
-  if (!isHydrated) return null;
+function DevApp(): ReactElement {
   return (
-    <Root services={services}>
+    <Root services={use(servicesPromise)}>
       <AutomationBridge />
       <DevPanel />
     </Root>

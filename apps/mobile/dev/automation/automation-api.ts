@@ -17,6 +17,10 @@ export interface AutomationApi {
   readRecords: (kind: RecordKind) => Promise<SyncedRecord<RecordKind>[]>;
   saveRecordSets: (recordSets: RecordSet[]) => Promise<void>;
   readRows: (statement: string) => Promise<unknown[][]>;
+  /** Returns the names of the photos and the export in the browser's storage. */
+  listFileNames: () => string[];
+  /** Returns the storage keys of the flags and the sync key. */
+  listStorageKeys: () => Promise<string[]>;
   openRoute: (href: string) => void;
 }
 

@@ -1,16 +1,19 @@
 import { type ReactElement, useState } from 'react';
-import { Pressable } from 'react-native';
+import { Platform, Pressable } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Badge } from '../../src/ui/Badge';
 import { SwitchRow } from '../../src/ui/fields/SwitchRow';
 import { Sheet } from '../../src/ui/overlays/Sheet';
+import { NotificationBanner } from '../browser/NotificationBanner';
 import { useDevState } from '../dev-state';
 import { BillingControls } from './BillingControls';
 import { ClockControls } from './ClockControls';
+import { HealthControls } from './HealthControls';
+import { NotificationControls } from './NotificationControls';
 
 export function DevPanel(): ReactElement | null {
   const insets = useSafeAreaInsets();
-  const { showsPanelButton, failsDatabaseWrites } = useDevState();
+  const { showsPanelButton, failsDatabaseWrites, isAirplaneMode } = useDevState();
   const [isOpen, setIsOpen] = useState(false);
   if (!showsPanelButton) return null;
   return (
@@ -24,6 +27,7 @@ export function DevPanel(): ReactElement | null {
       >
         <Badge label="DEV" tone="brand" />
       </Pressable>
+      {Platform.OS === 'web' && <NotificationBanner />}
       {isOpen && (
         <Sheet title="Dev panel" onClose={() => setIsOpen(false)}>
           <BillingControls />
@@ -33,6 +37,13 @@ export function DevPanel(): ReactElement | null {
             value={failsDatabaseWrites}
             onChange={(value) => useDevState.setState({ failsDatabaseWrites: value })}
           />
+          <SwitchRow
+            title="Airplane mode"
+            value={isAirplaneMode}
+            onChange={(value) => useDevState.setState({ isAirplaneMode: value })}
+          />
+          <HealthControls />
+          {Platform.OS === 'web' && <NotificationControls />}
         </Sheet>
       )}
     </>

@@ -1,12 +1,34 @@
 import type { Billing } from './billing';
 import type { Clock } from './clock';
+import type { Connectivity } from './connectivity';
+import type { Files } from './files';
+import type { Flags } from './flags';
+import type { Health } from './health';
+import type { KeyStore } from './key-store';
+import type { Notifier } from './notifier';
+import type { PhotoPicker } from './photo-picker';
+import type { Sharing } from './sharing';
 import type { Sqlite } from './sqlite';
+import type { SystemSettings } from './system-settings';
+
+/** The services whose adapters need a phone's operating system. */
+export interface DeviceServices {
+  notifier: Notifier;
+  files: Files;
+  keyStore: KeyStore;
+  sharing: Sharing;
+  connectivity: Connectivity;
+  systemSettings: SystemSettings;
+}
 
 /** Every external dependency of the app. An entry point builds them and passes them to `Root`. */
-export interface Services {
+export interface Services extends DeviceServices {
   sqlite: Sqlite;
   clock: Clock;
   createUuid: () => string;
+  flags: Flags;
+  photoPicker: PhotoPicker;
+  health: Health;
   /** Null in a build without store billing. */
   billing: Billing | null;
 }

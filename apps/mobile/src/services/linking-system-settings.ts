@@ -1,0 +1,12 @@
+import { Linking, Platform } from 'react-native';
+import type { SystemSettings } from './system-settings';
+
+const ANDROID_12_API_LEVEL = 31;
+
+export const linkingSystemSettings: SystemSettings = {
+  openAppSettings: () => Linking.openSettings(),
+  openExactAlarmSettings:
+    Platform.OS === 'android' && Platform.Version >= ANDROID_12_API_LEVEL
+      ? () => Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM')
+      : null,
+};
