@@ -2,3 +2,4 @@ export * from './calendar-date';
 export * from './clock-time';
 export * from './duration';
 export * from './time-zone';
+export * from './utc-offset';

@@ -1,15 +1,17 @@
-import { IANAZone } from 'luxon';
 import { type CalendarDate, fromEpochDay, toEpochDay } from './calendar-date';
 import { type ClockTime, fromMinuteOfDay, toMinuteOfDay } from './clock-time';
 import { DAY_MS, type EpochMs, MINUTE_MS } from './duration';
+import { getUtcOffsetMs } from './utc-offset';
 
 export interface LocalDateTime {
   date: CalendarDate;
   time: ClockTime;
 }
 
-export function getUtcOffsetMs(instant: EpochMs, timeZone: string): number {
-  return IANAZone.create(timeZone).offset(instant) * MINUTE_MS;
+/** The device's clock and time zone. */
+export interface DeviceTime {
+  now: EpochMs;
+  timeZone: string;
 }
 
 export function toLocalDateTime(instant: EpochMs, timeZone: string): LocalDateTime {
@@ -21,11 +23,20 @@ export function toLocalDateTime(instant: EpochMs, timeZone: string): LocalDateTi
   };
 }
 
+export function getToday({ now, timeZone }: DeviceTime): CalendarDate {
+  return toLocalDateTime(now, timeZone).date;
+}
+
 /** A skipped wall-clock time moves forward by the gap; a repeated one resolves to its first instant. */
 export function toInstant({ date, time }: LocalDateTime, timeZone: string): EpochMs {
-  const wallClockMs = toEpochDay(date) * DAY_MS + toMinuteOfDay(time) * MINUTE_MS;
+  return resolveWallClock(toEpochDay(date) * DAY_MS + toMinuteOfDay(time) * MINUTE_MS, timeZone);
+}
+
+/** The numeric form of `toInstant`. `wallClockMs` is the local date and time read as UTC. */
+export function resolveWallClock(wallClockMs: number, timeZone: string): EpochMs {
   const offsetBeforeMs = getUtcOffsetMs(wallClockMs - DAY_MS, timeZone);
   const offsetAfterMs = getUtcOffsetMs(wallClockMs + DAY_MS, timeZone);
+  if (offsetBeforeMs === offsetAfterMs) return wallClockMs - offsetBeforeMs;
   const validOffsetMs = [offsetBeforeMs, offsetAfterMs].find(
     (offsetMs) => getUtcOffsetMs(wallClockMs - offsetMs, timeZone) === offsetMs,
   );

@@ -1,0 +1,3 @@
+export * from './outcomes';
+export * from './regrade';
+export * from './score';

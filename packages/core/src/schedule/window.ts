@@ -1,0 +1,35 @@
+import { DAY_MS, type EpochMs } from '../time';
+import type { CourseHistory, VersionDraft } from './course-history';
+import { getUsualGapMs } from './dose-days';
+import { findPreviousOccurrence, findVersionAt, MAX_ZONE_DIFFERENCE_DAYS } from './occurrences';
+import { getMatchRange, listMatchCandidates, MAX_DATE_LENGTH_MS } from './timeline';
+
+/** Reaches the start of the current date in every zone. */
+const MIN_LOOKBACK_MS = (MAX_ZONE_DIFFERENCE_DAYS + 1) * DAY_MS;
+
+/** Returns the earliest instant that a question about `instant` or a later time can depend on. */
+export function getWindowStart(versions: readonly VersionDraft[], instant: EpochMs): EpochMs {
+  const version = findVersionAt(versions, instant);
+  const currentVersions = version ? versions.slice(versions.indexOf(version)) : [];
+  const lookbackMs = Math.max(MIN_LOOKBACK_MS, ...currentVersions.map(getUsualGapMs));
+  const previous = findPreviousOccurrence(versions, instant);
+  return Math.min(instant - lookbackMs, previous?.at ?? Infinity);
+}
+
+/**
+ * Returns a cutoff such that logs taken and scheduled before it cannot affect the matches from
+ * `windowStart` on. Logs that are matched by proximity can displace each other in a chain, so the
+ * cutoff depends on the logs in `history`: load from the cutoff and repeat until it stops moving.
+ */
+export function getLogCutoff(history: CourseHistory, windowStart: EpochMs): EpochMs {
+  const occurrenceInstants = new Set(listMatchCandidates(history).map(({ at }) => at));
+  const ranges = history.logs
+    .filter(({ scheduledFor }) => scheduledFor === null || !occurrenceInstants.has(scheduledFor))
+    .map(getMatchRange)
+    .sort((first, second) => second.endAt - first.endAt);
+  let chainStart = windowStart;
+  for (const { startAt, endAt } of ranges) {
+    if (endAt >= chainStart) chainStart = Math.min(chainStart, startAt);
+  }
+  return chainStart - MAX_DATE_LENGTH_MS;
+}
