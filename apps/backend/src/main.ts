@@ -1,0 +1,31 @@
+import 'reflect-metadata';
+import { Logger } from '@nestjs/common';
+import { createAppModule } from './app.module';
+import { createHttpApp } from './create-http-app';
+import { createDatabase } from './infrastructure/database/database';
+import { migrateDatabase } from './infrastructure/database/migrate';
+import { runCommand } from './run-command';
+import { parseSettings, serverSettingsSchema } from './settings';
+
+const logger = new Logger('Server');
+
+function waitForStopSignal(): Promise<unknown> {
+  // The listeners stay registered, because npm forwards a signal that the terminal has also sent.
+  return new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+}
+
+runCommand(async () => {
+  const settings = parseSettings(serverSettingsSchema, process.env);
+  const database = createDatabase(settings.DATABASE_URL);
+  const app = await createHttpApp(createAppModule(database, process.env), settings);
+  await migrateDatabase(settings.DATABASE_URL);
+
+  const stopSignal = waitForStopSignal();
+  await app.listen(settings.PORT, settings.HOST);
+  logger.log(`Listening on ${await app.getUrl()} (pid ${process.pid})`);
+
+  await stopSignal;
+  await app.close();
+  await database.$client.end();
+  logger.log('Stopped');
+});
