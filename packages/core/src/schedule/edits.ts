@@ -45,7 +45,9 @@ function getFirstEditableDate(timeline: CourseTimeline, deviceTime: DeviceTime):
 /** A new time just after midnight can be nearer to a log than the occurrence that it answers. */
 function preservesMatches(timeline: CourseTimeline, version: VersionDraft): boolean {
   const { logByOccurrenceAt } = appendVersions(timeline, [version]);
-  return [...timeline.logByOccurrenceAt].every(([at, log]) => logByOccurrenceAt.get(at) === log);
+  return [...timeline.logByOccurrenceAt].every(
+    ([at, log]) => logByOccurrenceAt.get(at)?.id === log.id,
+  );
 }
 
 /** Returns the version that applies `rule` from the first date on which it cannot change the past. */
