@@ -20,13 +20,15 @@ export function useNotificationPermission(): NotificationPermission | undefined 
 }
 
 /** Returns a function that shows the system prompt. Its settings write triggers the reminder reconciler. */
-export function useRequestPermission(): () => Promise<void> {
+export function useRequestPermission(): () => Promise<NotificationPermission> {
   const { notifier } = useServices();
   const queryClient = useQueryClient();
   const updateSettings = useUpdateSettings();
   return async () => {
-    queryClient.setQueryData(PERMISSION_QUERY_KEY, await notifier.requestPermission());
+    const permission = await notifier.requestPermission();
+    queryClient.setQueryData(PERMISSION_QUERY_KEY, permission);
     await updateSettings({ notificationsAsked: true });
+    return permission;
   };
 }
 
