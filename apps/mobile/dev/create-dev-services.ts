@@ -10,6 +10,7 @@ import { billingStandIn } from './stand-ins/billing';
 import { adjustableClock } from './stand-ins/clock';
 import { injectAirplaneMode } from './stand-ins/connectivity';
 import { createHealthStandIn } from './stand-ins/health';
+import { injectCameraDenial } from './stand-ins/photo-picker';
 import { injectWriteFailures } from './stand-ins/sqlite';
 
 async function createDeviceServices(): Promise<DeviceServices> {
@@ -29,7 +30,7 @@ export async function createDevServices(): Promise<Services> {
     clock: adjustableClock,
     createUuid: randomUUID,
     flags: asyncStorageFlags,
-    photoPicker: expoPhotoPicker,
+    photoPicker: injectCameraDenial(expoPhotoPicker),
     health: createHealthStandIn(useDevState),
     billing: billingStandIn,
   };

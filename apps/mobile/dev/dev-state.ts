@@ -14,6 +14,9 @@ export interface DevState extends NotifierStandInState, HealthStandInState {
   timeZone: string | null;
   failsDatabaseWrites: boolean;
   isAirplaneMode: boolean;
+  deniesCamera: boolean;
+  /** Overrides `EXPO_PUBLIC_BACKEND_URL` from the next start. Without either, stand-ins replace the backend. */
+  backendUrl: string | null;
   billingMode: 'succeed' | 'cancel' | 'fail';
   storeEntitlement: Entitlement;
 }
@@ -26,6 +29,8 @@ const DEFAULT_DEV_STATE: DevState = {
   timeZone: null,
   failsDatabaseWrites: false,
   isAirplaneMode: false,
+  deniesCamera: false,
+  backendUrl: null,
   billingMode: 'succeed',
   storeEntitlement: FREE_ENTITLEMENT,
 };
@@ -37,3 +42,8 @@ export const useDevState = create<DevState>()(
     storage: createJSONStorage(() => AsyncStorage),
   }),
 );
+
+/** The setting is not the state's default value, because a persisted copy would outlive a change to it. */
+export function getBackendUrl(): string | null {
+  return useDevState.getState().backendUrl ?? (process.env.EXPO_PUBLIC_BACKEND_URL || null);
+}

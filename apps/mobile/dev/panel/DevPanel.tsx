@@ -2,18 +2,18 @@ import { type ReactElement, useState } from 'react';
 import { Platform, Pressable } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Badge } from '../../src/ui/Badge';
-import { SwitchRow } from '../../src/ui/fields/SwitchRow';
 import { Sheet } from '../../src/ui/overlays/Sheet';
 import { NotificationBanner } from '../browser/NotificationBanner';
 import { useDevState } from '../dev-state';
 import { BillingControls } from './BillingControls';
 import { ClockControls } from './ClockControls';
+import { FaultControls } from './FaultControls';
 import { HealthControls } from './HealthControls';
 import { NotificationControls } from './NotificationControls';
 
 export function DevPanel(): ReactElement | null {
   const insets = useSafeAreaInsets();
-  const { showsPanelButton, failsDatabaseWrites, isAirplaneMode } = useDevState();
+  const showsPanelButton = useDevState((state) => state.showsPanelButton);
   const [isOpen, setIsOpen] = useState(false);
   if (!showsPanelButton) return null;
   return (
@@ -32,16 +32,7 @@ export function DevPanel(): ReactElement | null {
         <Sheet title="Dev panel" onClose={() => setIsOpen(false)}>
           <BillingControls />
           <ClockControls />
-          <SwitchRow
-            title="Fail database writes"
-            value={failsDatabaseWrites}
-            onChange={(value) => useDevState.setState({ failsDatabaseWrites: value })}
-          />
-          <SwitchRow
-            title="Airplane mode"
-            value={isAirplaneMode}
-            onChange={(value) => useDevState.setState({ isAirplaneMode: value })}
-          />
+          <FaultControls />
           <HealthControls />
           {Platform.OS === 'web' && <NotificationControls />}
         </Sheet>
