@@ -1,7 +1,9 @@
+import { useHealthSync } from './health/use-health-sync';
 import { useEntitlementRefresh } from './use-entitlement-refresh';
 
 /** Runs the tasks that are active for as long as the database is open. */
 export function BackgroundTasks(): null {
   useEntitlementRefresh();
+  useHealthSync();
   return null;
 }

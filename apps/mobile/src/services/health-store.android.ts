@@ -1,4 +1,4 @@
-import type { WeightSample } from '@drawline/core/health';
+import type { HealthSample } from '@drawline/core/health';
 import type { WeightEntry } from '@drawline/core/records';
 import { chunk } from 'es-toolkit/array';
 import Constants from 'expo-constants';
@@ -53,7 +53,7 @@ export const healthStore: Health = {
     return getAccess();
   },
   async readWeights(from, until) {
-    const samples: WeightSample[] = [];
+    const samples: HealthSample[] = [];
     let pageToken: string | undefined;
     do {
       const page = await HealthConnect.readRecords('Weight', {

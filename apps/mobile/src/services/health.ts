@@ -1,4 +1,4 @@
-import type { WeightSample } from '@drawline/core/health';
+import type { HealthSample } from '@drawline/core/health';
 import type { WeightEntry } from '@drawline/core/records';
 import type { EpochMs } from '@drawline/core/time';
 
@@ -12,7 +12,7 @@ export interface Health {
   canReadFullHistory: boolean;
   getAccess: () => Promise<HealthAccess>;
   requestAccess: () => Promise<HealthAccess>;
-  readWeights: (from: EpochMs, until: EpochMs) => Promise<WeightSample[]>;
+  readWeights: (from: EpochMs, until: EpochMs) => Promise<HealthSample[]>;
   addWeights: (entries: WeightEntry[]) => Promise<void>;
   /** Replaces the samples that were added for `entries`. A no-op where samples are immutable. */
   updateWeights: (entries: WeightEntry[]) => Promise<void>;

@@ -1,1 +1,1 @@
-export * from './weight-sample';
+export * from './health-sync-plan';
