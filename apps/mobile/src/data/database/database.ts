@@ -44,6 +44,8 @@ export class Database {
         // For `get`, the proxy driver expects the row itself, or undefined when there is none.
         return { rows: method === 'get' ? (rows[0] as SqlValue[]) : rows };
       },
+      // The driver reads `casing` only from its third argument; the second is the batch callback.
+      undefined,
       { casing: 'snake_case' },
     );
   }
