@@ -39,10 +39,19 @@ function appendUnit(text: string, unit: QuantityUnit): string {
   return `${text} ${unit === 'units' && text === '1' ? 'unit' : unit}`;
 }
 
+/** Returns "2.5" or "≈3.33", without the unit name. See `roundQuantity` for `comparedAmount`. */
+export function formatFigure(
+  amount: Fraction,
+  unit: QuantityUnit,
+  comparedAmount?: Fraction,
+): string {
+  const { text, isExact } = roundQuantity(amount, unit, comparedAmount);
+  return isExact ? text : `≈${text}`;
+}
+
 /** Returns "2.5 mg/mL" or "≈3.33 mg/mL", for a figure that stands alone. */
 export function formatQuantity(amount: Fraction, unit: QuantityUnit): string {
-  const { text, isExact } = roundQuantity(amount, unit);
-  return `${isExact ? '' : '≈'}${appendUnit(text, unit)}`;
+  return appendUnit(formatFigure(amount, unit), unit);
 }
 
 /** Returns "250 mcg" or "about 267 mcg", for a sentence. See `roundQuantity` for `comparedAmount`. */

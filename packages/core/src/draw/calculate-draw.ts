@@ -2,7 +2,7 @@ import { toFraction } from '../amounts';
 import type { SyringeMl } from '../records';
 import { getExactUnits, getShownUnits, type Solution, type SolutionDose } from './conversions';
 import { type Measurement, measureUnits, type MoreThanVial } from './measurement';
-import { type DrawOffer, getOverflowOffers, getTooSmallOffers } from './offers';
+import { type DrawAdvice, getOverflowAdvice, getSyringeOffers, getTooSmallAdvice } from './offers';
 import { findSmallestSyringeMl } from './syringes';
 
 export interface DrawInput extends SolutionDose {
@@ -14,11 +14,9 @@ export interface ReverseDrawInput extends Solution {
   syringeMl: SyringeMl;
 }
 
-export interface MeasuredDraw extends Measurement {
+export interface MeasuredDraw extends Measurement, DrawAdvice {
   /** Where the stopper stands. */
   shownUnits: number;
-  /** Alternatives, each of which clears the warning by itself. Empty when the draw fits. */
-  offers: DrawOffer[];
 }
 
 export type Draw = MeasuredDraw | MoreThanVial;
@@ -30,22 +28,21 @@ export function calculateDraw(input: DrawInput): Draw {
   return {
     ...measurement,
     shownUnits: getShownUnits(input),
-    offers: getOffers(input, measurement.verdict),
+    ...getAdvice(input, measurement.verdict),
   };
 }
 
-function getOffers(input: DrawInput, verdict: Measurement['verdict']): DrawOffer[] {
-  if (verdict === 'overflow') return getOverflowOffers(input, input.syringeMl);
-  return verdict === 'too-small' ? getTooSmallOffers(input) : [];
+function getAdvice(input: DrawInput, verdict: Measurement['verdict']): DrawAdvice {
+  if (verdict === 'overflow') return getOverflowAdvice(input, input.syringeMl);
+  return verdict === 'too-small' ? getTooSmallAdvice(input) : { offers: [] };
 }
 
 /** Converts units to the dose that they deliver. Water is never offered: it would change that dose. */
 export function calculateReverseDraw(input: ReverseDrawInput): Draw {
   const measurement = measureUnits(input, toFraction(input.units), input.syringeMl);
   if (measurement.verdict === 'more-than-vial') return measurement;
-  const syringeMl = findSmallestSyringeMl(measurement.exactUnits);
-  const hasOffer = measurement.verdict === 'overflow' && syringeMl !== undefined;
-  return { ...measurement, shownUnits: input.units, offers: hasOffer ? [{ syringeMl }] : [] };
+  const offers = measurement.verdict === 'overflow' ? getSyringeOffers(measurement.exactUnits) : [];
+  return { ...measurement, shownUnits: input.units, offers };
 }
 
 /** Returns a syringe smaller than `syringeMl` that also holds a fitting draw. */
@@ -53,4 +50,8 @@ export function findEasierSyringeMl(draw: Draw, syringeMl: SyringeMl): SyringeMl
   if (draw.verdict !== 'fits') return undefined;
   const smallestSyringeMl = findSmallestSyringeMl(draw.exactUnits);
   return smallestSyringeMl === syringeMl ? undefined : smallestSyringeMl;
+}
+
+export function isRounded({ exactUnits, shownUnits }: MeasuredDraw): boolean {
+  return !exactUnits.equals(toFraction(shownUnits));
 }

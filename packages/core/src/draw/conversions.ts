@@ -26,8 +26,12 @@ export function getExactUnits(dose: SolutionDose): Fraction {
 }
 
 /** Rounds to the nearest 0.5 units, ties up. */
+export function roundToHalfUnit(units: Fraction): Fraction {
+  return units.mul(2).round().div(2);
+}
+
 export function getShownUnits(dose: SolutionDose): number {
-  return getExactUnits(dose).mul(2).round().div(2).valueOf();
+  return roundToHalfUnit(getExactUnits(dose)).valueOf();
 }
 
 /** The inverse of `getExactUnits`. */

@@ -3,7 +3,7 @@ import { formatAmount, formatQuantity } from '../amounts';
 import { getShownUnits, type SolutionDose } from './conversions';
 
 /** A dose is never zero, so `shownUnits` of 0 reads "less than 0.5". */
-function formatUnitsFigure(shownUnits: number): string {
+export function formatUnitsFigure(shownUnits: number): string {
   return shownUnits === 0 ? 'less than 0.5' : formatAmount(shownUnits);
 }
 

@@ -13,35 +13,47 @@ export interface DrawOffer {
   waterMl?: number;
 }
 
+export interface DrawAdvice {
+  /** Alternatives, each of which clears the warning by itself. Empty when the draw fits. */
+  offers: DrawOffer[];
+  /** The water that would be offered if it were within the limits of the water field. */
+  outOfRangeWaterMl?: number;
+}
+
 /** Units are proportional to the water. */
 function getWaterMlForUnits(dose: SolutionDose, targetUnits: number): Fraction {
   return toFraction(dose.waterMl).mul(targetUnits).div(getExactUnits(dose));
 }
 
-/** Returns the water that fills 80% of the syringe, rounded down to 0.01 mL. It can be under the minimum. */
-export function getReducedWaterMl(dose: SolutionDose, syringeMl: SyringeMl): number {
+/** Returns the water that fills the syringe to `TARGET_FILL_PERCENT`, rounded down to 0.01 mL. */
+function getReducedWaterMl(dose: SolutionDose, syringeMl: SyringeMl): number {
   const targetUnits = (getCapacityUnits(syringeMl) * TARGET_FILL_PERCENT) / 100;
   return getWaterMlForUnits(dose, targetUnits).floor(2).valueOf();
 }
 
-export function getOverflowOffers(dose: SolutionDose, syringeMl: SyringeMl): DrawOffer[] {
-  const offers: DrawOffer[] = [];
-  const fittingSyringeMl = findSmallestSyringeMl(getExactUnits(dose));
-  if (fittingSyringeMl !== undefined) offers.push({ syringeMl: fittingSyringeMl });
-  const waterMl = getReducedWaterMl(dose, syringeMl);
-  if (waterMl >= AMOUNT_SPECS.waterMl.min) offers.push({ waterMl });
-  if (offers.length > 0) return offers;
+/** Offers the smallest syringe that holds `units`, if one does. */
+export function getSyringeOffers(units: Fraction): DrawOffer[] {
+  const syringeMl = findSmallestSyringeMl(units);
+  return syringeMl === undefined ? [] : [{ syringeMl }];
+}
 
-  // The reduced water grows with the syringe, so the first match is larger than `syringeMl`.
-  const combinedOffer = SYRINGES.map((syringe) => ({
+export function getOverflowAdvice(dose: SolutionDose, syringeMl: SyringeMl): DrawAdvice {
+  const syringeOffers = getSyringeOffers(getExactUnits(dose));
+  const waterMl = getReducedWaterMl(dose, syringeMl);
+  if (waterMl >= AMOUNT_SPECS.waterMl.min) return { offers: [...syringeOffers, { waterMl }] };
+  if (syringeOffers.length > 0) return { offers: syringeOffers, outOfRangeWaterMl: waterMl };
+
+  // The reduced water grows with the syringe, so every match is larger than `syringeMl`.
+  const combinedOffers = SYRINGES.map((syringe) => ({
     syringeMl: syringe.syringeMl,
     waterMl: getReducedWaterMl(dose, syringe.syringeMl),
-  })).find((offer) => offer.waterMl >= AMOUNT_SPECS.waterMl.min);
-  return combinedOffer ? [combinedOffer] : [];
+  })).filter((offer) => offer.waterMl >= AMOUNT_SPECS.waterMl.min);
+  return { offers: combinedOffers.slice(0, 1), outOfRangeWaterMl: waterMl };
 }
 
 /** Offers the least water, rounded up to 0.1 mL, that makes the draw measurable. */
-export function getTooSmallOffers(dose: SolutionDose): DrawOffer[] {
+export function getTooSmallAdvice(dose: SolutionDose): DrawAdvice {
   const waterMl = getWaterMlForUnits(dose, MIN_MEASURABLE_UNITS).ceil(1).valueOf();
-  return waterMl <= AMOUNT_SPECS.waterMl.max ? [{ waterMl }] : [];
+  if (waterMl > AMOUNT_SPECS.waterMl.max) return { offers: [], outOfRangeWaterMl: waterMl };
+  return { offers: [{ waterMl }] };
 }

@@ -1,5 +1,5 @@
-import { clamp } from 'es-toolkit';
 import type Fraction from 'fraction.js';
+import { toFraction } from '../amounts';
 import type { Settings, SyringeMl } from '../records';
 
 /** Every supported syringe is U-100. */
@@ -54,9 +54,14 @@ export function getEnclosingLines(
   };
 }
 
-/** Returns the first line after `units` in `direction`, limited to the scale. */
+/** Returns the first line after `units` in `direction`. It can lie beyond either end of the scale. */
 export function getAdjacentLine(units: number, direction: 1 | -1, scale: SyringeScale): number {
   const { lowerUnits, upperUnits } = getEnclosingLines(units, scale);
-  const lineUnits = (direction === 1 ? lowerUnits : upperUnits) + direction * scale.unitsPerLine;
-  return clamp(lineUnits, 0, scale.capacityUnits);
+  return (direction === 1 ? lowerUnits : upperUnits) + direction * scale.unitsPerLine;
+}
+
+/** Returns the highest line to which a vial with `waterMl` can fill the syringe. */
+export function getLastReachableLine(waterMl: number, scale: SyringeScale): number {
+  const vialUnits = toFraction(waterMl).mul(UNITS_PER_ML).valueOf();
+  return Math.min(getEnclosingLines(vialUnits, scale).lowerUnits, scale.capacityUnits);
 }

@@ -1,5 +1,6 @@
 import { partition } from 'es-toolkit';
-import { toFraction } from '../amounts';
+import { AMOUNT_SPECS, toFraction } from '../amounts';
+import type { SyringeMl } from '../records';
 import { calculateDraw, type MeasuredDraw } from './calculate-draw';
 import type { SolutionDose } from './conversions';
 import type { SyringeScale } from './syringes';
@@ -30,4 +31,13 @@ export function listWaterOptions(
   return partition(candidates, (option) => option.isOnLine)
     .flat()
     .slice(0, MAX_OPTION_COUNT);
+}
+
+/** For a dose that no volume fits, returns the limit of the water range that comes closest. */
+export function getClosestWaterMl(
+  dose: Omit<SolutionDose, 'waterMl'>,
+  syringeMl: SyringeMl,
+): number {
+  const { min, max } = AMOUNT_SPECS.waterMl;
+  return calculateDraw({ ...dose, waterMl: max, syringeMl }).verdict === 'too-small' ? max : min;
 }

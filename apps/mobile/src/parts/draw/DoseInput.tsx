@@ -1,0 +1,40 @@
+import { getDoseSpec } from '@drawline/core/amounts';
+import type { DoseUnit } from '@drawline/core/records';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AmountField, type AmountFieldProps } from '../../ui/fields/AmountField';
+import { Field } from '../../ui/fields/Field';
+import { SegmentedControl, type SegmentOption } from '../../ui/fields/SegmentedControl';
+
+const UNIT_OPTIONS: SegmentOption<DoseUnit>[] = [
+  { value: 'mcg', label: 'mcg' },
+  { value: 'mg', label: 'mg' },
+];
+
+interface DoseInputProps extends Omit<AmountFieldProps, 'spec' | 'label'> {
+  label?: string;
+  unit: DoseUnit;
+  onUnitChange: (unit: DoseUnit) => void;
+}
+
+/** The switch keeps the typed number, so that one tap corrects a wrong unit. */
+export function DoseInput({
+  label = 'Dose',
+  unit,
+  onUnitChange,
+  ...fieldProps
+}: DoseInputProps): ReactElement {
+  return (
+    <View className="flex-row gap-3">
+      <AmountField label={label} spec={getDoseSpec(unit)} className="flex-1" {...fieldProps} />
+      <Field label="Dose in" className="flex-1">
+        <SegmentedControl
+          accessibilityLabel="Dose unit"
+          options={UNIT_OPTIONS}
+          value={unit}
+          onChange={onUnitChange}
+        />
+      </Field>
+    </View>
+  );
+}

@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Text } from '../../ui/Text';
+
+export function FigureRow({ label, value }: { label: string; value: string }): ReactElement {
+  return (
+    <View accessible className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+      <Text variant="caption" color="muted" className="shrink">
+        {label}
+      </Text>
+      <Text variant="monoCaptionStrong" className="shrink">
+        {value}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,118 @@
+import {
+  AMOUNT_SPECS,
+  describeQuantity,
+  formatAmount,
+  formatDose,
+  MCG_PER_MG,
+  roundQuantity,
+  toFraction,
+} from '@drawline/core/amounts';
+import {
+  type Draw,
+  type DrawInput,
+  type DrawOffer,
+  formatUnits,
+  getDeliveredMcg,
+  getEnclosingLines,
+  isRounded,
+  type MeasuredDraw,
+  MIN_MEASURABLE_UNITS,
+  type ReverseDrawInput,
+  roundToHalfUnit,
+  type Solution,
+  type SyringeScale,
+} from '@drawline/core/draw';
+import { upperFirst } from 'es-toolkit';
+import type Fraction from 'fraction.js';
+
+/** A draw with the amounts that it was calculated from. */
+export interface DrawResult {
+  input: DrawInput | ReverseDrawInput;
+  draw: Draw;
+}
+
+/** Keeps enough places to differ from the shown units, and so from any limit that the draw crosses. */
+export function describeExactUnits({ exactUnits }: MeasuredDraw): string {
+  return describeQuantity(exactUnits, 'units', roundToHalfUnit(exactUnits));
+}
+
+export function describeScale({ syringeMl, unitsPerLine }: SyringeScale): string {
+  return `${syringeMl} mL · U-100 · each line is ${formatUnits(unitsPerLine)}`;
+}
+
+export function describeEdgePosition(units: number, scale: SyringeScale): string {
+  if (units === 0) return 'Too close to the 0 line to read';
+  const { lowerUnits, upperUnits } = getEnclosingLines(units, scale);
+  if (lowerUnits === upperUnits) return `Read this edge: on the ${units} line`;
+  const midpointUnits = (lowerUnits + upperUnits) / 2;
+  if (units < midpointUnits) return `Read this edge: just past the ${lowerUnits} line`;
+  if (units > midpointUnits) return `Read this edge: just before the ${upperUnits} line`;
+  return `Read this edge: halfway between ${lowerUnits} and ${upperUnits}`;
+}
+
+/** Says what the shown mark delivers, after the exact units when rounding moved them. */
+export function describeDelivery(solution: Solution, draw: MeasuredDraw): string {
+  const { exactUnits, shownUnits } = draw;
+  const deliveredMcg = getDeliveredMcg(solution, toFraction(shownUnits));
+  const deliveryText = `${formatUnits(shownUnits)} is ${describeQuantity(deliveredMcg, 'mcg', draw.exactDoseMcg)}`;
+  if (!isRounded(draw)) {
+    const mgText = describeQuantity(deliveredMcg.div(MCG_PER_MG), 'mg');
+    return `${deliveryText} (${mgText}), from ${describeSolution(solution)}.`;
+  }
+  const { isExact } = roundQuantity(exactUnits, 'units', toFraction(shownUnits));
+  const exactText = `The dose is ${isExact ? 'exactly ' : ''}${describeExactUnits(draw)}`;
+  return shownUnits === 0 ? `${exactText}.` : `${exactText}; ${deliveryText}.`;
+}
+
+export function describeSolution({ vialMg, waterMl }: Solution): string {
+  return `${formatAmount(vialMg)} mg in ${formatAmount(waterMl)} mL`;
+}
+
+export function describeOverflow(draw: MeasuredDraw, { capacityUnits }: SyringeScale): string {
+  return `${upperFirst(describeExactUnits(draw))}; this syringe holds ${capacityUnits}.`;
+}
+
+export function describeTooSmall(draw: MeasuredDraw): string {
+  return `${upperFirst(describeExactUnits(draw))} is under ${MIN_MEASURABLE_UNITS} units, which is hard to measure.`;
+}
+
+export function describeMoreThanVial(input: DrawResult['input']): {
+  title: string;
+  message: string;
+} {
+  if ('units' in input) {
+    return {
+      title: `${formatUnits(input.units)} is more than the ${formatAmount(input.waterMl)} mL in the whole vial.`,
+      message: 'Check the units and the water.',
+    };
+  }
+  return {
+    title: `${formatDose(input.doseMcg, 'mg')} (${formatDose(input.doseMcg, 'mcg')}) is more than the ${formatAmount(input.vialMg)} mg in the whole vial.`,
+    message: `Check the mcg/mg switch beside the dose: 1 mg is ${MCG_PER_MG} mcg.`,
+  };
+}
+
+export function describeShortage(volumeMl: Fraction, remainingMl: Fraction): string {
+  return `This draw is ${describeQuantity(volumeMl, 'mL', remainingMl)}, and the vial has ${describeQuantity(remainingMl, 'mL', volumeMl)}.`;
+}
+
+/** `condition` is present on every offer that changes the water, and must be shown with `action`. */
+export function describeOffer({ syringeMl, waterMl }: DrawOffer): {
+  action: string;
+  condition?: string;
+} {
+  const syringeText = `the ${syringeMl} mL syringe`;
+  if (waterMl === undefined) return { action: `Use ${syringeText}` };
+  const waterText = `${formatAmount(waterMl)} mL of water`;
+  return {
+    action: syringeMl === undefined ? `Use ${waterText}` : `Use ${syringeText} and ${waterText}`,
+    condition: 'when you mix a new vial',
+  };
+}
+
+export function describeOutOfRangeWater(waterMl: number): string {
+  const { min, max } = AMOUNT_SPECS.waterMl;
+  return waterMl > max
+    ? `No volume of water up to ${max} mL reaches ${MIN_MEASURABLE_UNITS} units.`
+    : `This syringe would need ${formatAmount(waterMl)} mL of water when you mix a new vial, which is under the ${min} mL minimum.`;
+}
