@@ -41,7 +41,7 @@ export function createDoseReminder(
 
 export function createRefreshNotice(fireAt: EpochMs): ScheduledNotification {
   return {
-    id: createNotificationId('refresh'),
+    id: createNotificationId('refresh', fireAt),
     fireAt,
     title: 'Open Drawline to keep your reminders',
     body: 'Your schedule continues. Reminders are renewed each time you open the app.',

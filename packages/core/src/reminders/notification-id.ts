@@ -2,7 +2,7 @@ const NOTIFICATION_KINDS = ['dose', 'refresh', 'trial', 'low-supply', 'test'] as
 
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
 
-/** `key` is the instant of a `dose` or `trial` notification, and the vial id of a `low-supply` one. */
+/** `key` is the instant of a scheduled notification, and the vial id of a `low-supply` one. */
 export function createNotificationId(kind: NotificationKind, key: string | number = ''): string {
   return `${kind}:${key}`;
 }
