@@ -44,6 +44,7 @@ export class AppDriver {
   }: LaunchOptions = {}) {
     const state = {
       showsPanelButton: false,
+      notificationPermission: isOnboarded ? 'granted' : 'requestable',
       clockOffsetMs: Date.parse(now) - Date.now(),
       ...devState,
     };

@@ -1,9 +1,9 @@
-import type { DoseLog, Vial } from '@drawline/core/records';
 import { type LastUsedAtBySiteId, SITES, suggestSite } from '@drawline/core/sites';
 import type { EpochMs } from '@drawline/core/time';
-import { and, desc, eq, gte, sql } from 'drizzle-orm';
+import { and, eq, gte, sql } from 'drizzle-orm';
 import type { Orm } from '../database/database';
-import { doseLogs, vials } from '../schema';
+import { type DoseLogEntry, readDoseLogEntries } from '../dose-logs/reads';
+import { doseLogs } from '../schema';
 
 export interface SiteUsage {
   lastUsedAtBySiteId: LastUsedAtBySiteId;
@@ -11,20 +11,18 @@ export interface SiteUsage {
 }
 
 export async function readSiteUsage(orm: Orm): Promise<SiteUsage> {
+  const siteIdRows = sql.join(
+    SITES.map((site) => sql`(${site.id})`),
+    sql`, `,
+  );
   // One index seek per site. GROUP BY would scan the whole history.
   const rows = await orm.values<[string, EpochMs | null]>(sql`
-    select site.value, (select max(${doseLogs.takenAt}) from ${doseLogs} where ${doseLogs.siteId} = site.value)
-    from json_each(${JSON.stringify(SITES.map((site) => site.id))}) as site`);
+    select site.column1, (select max(${doseLogs.takenAt}) from ${doseLogs} where ${doseLogs.siteId} = site.column1)
+    from (values ${siteIdRows}) as site`);
   const lastUsedAtBySiteId = Object.fromEntries(
     rows.map(([siteId, lastUsedAt]) => [siteId, lastUsedAt ?? undefined]),
   );
   return { lastUsedAtBySiteId, suggestedSiteId: suggestSite(lastUsedAtBySiteId).id };
-}
-
-export interface SiteHistoryEntry {
-  log: DoseLog;
-  /** Null until sync delivers the vial. */
-  vial: Vial | null;
 }
 
 export interface SiteHistoryFilter {
@@ -37,12 +35,10 @@ export interface SiteHistoryFilter {
 export function readSiteHistory(
   orm: Orm,
   { siteId, since, limit }: SiteHistoryFilter,
-): Promise<SiteHistoryEntry[]> {
-  return orm
-    .select({ log: doseLogs, vial: vials })
-    .from(doseLogs)
-    .leftJoin(vials, eq(vials.id, doseLogs.vialId))
-    .where(and(eq(doseLogs.siteId, siteId), gte(doseLogs.takenAt, since)))
-    .orderBy(desc(doseLogs.takenAt))
-    .limit(limit);
+): Promise<DoseLogEntry[]> {
+  return readDoseLogEntries(
+    orm,
+    and(eq(doseLogs.siteId, siteId), gte(doseLogs.takenAt, since)),
+    limit,
+  );
 }

@@ -1,10 +1,9 @@
-import { formatDose } from '@drawline/core/amounts';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useCurrentTime } from '../../data/current-time';
 import { useSiteHistory } from '../../data/sites/hooks';
-import type { SiteHistoryEntry } from '../../data/sites/site-reads';
-import { getVialName } from '../../data/vial-name';
+import type { DoseLogEntry } from '../../data/dose-logs/reads';
+import { formatLoggedDose, getLoggedCompoundName } from '../../parts/dose/dose-log-text';
 import { HistoryLimitNotice } from '../../parts/HistoryLimitNotice';
 import { Button } from '../../ui/Button';
 import { formatDateTime } from '../../ui/format/dates';
@@ -27,7 +26,7 @@ export function SiteHistory({ siteId }: { siteId: string }): ReactElement {
           {entries.length > 0 && (
             <ListGroup>
               {entries.slice(0, rowCount).map((entry) => (
-                <SiteHistoryRow key={entry.log.id} {...entry} />
+                <SiteHistoryRow key={entry.log.id} entry={entry} />
               ))}
             </ListGroup>
           )}
@@ -46,16 +45,14 @@ export function SiteHistory({ siteId }: { siteId: string }): ReactElement {
   );
 }
 
-function SiteHistoryRow({ log, vial }: SiteHistoryEntry): ReactElement {
+function SiteHistoryRow({ entry }: { entry: DoseLogEntry }): ReactElement {
   const currentTime = useCurrentTime();
   return (
     <ListRow
-      title={vial ? getVialName(vial) : 'Vial not synced yet'}
-      subtitle={formatDateTime(log.takenAt, currentTime)}
-      trailing={
-        <Text variant="monoCaption">{formatDose(log.doseMcg, vial?.doseUnit ?? 'mcg')}</Text>
-      }
-      onPress={() => router.navigate(`/dose/${log.id}`)}
+      title={getLoggedCompoundName(entry)}
+      subtitle={formatDateTime(entry.log.takenAt, currentTime)}
+      trailing={<Text variant="monoCaption">{formatLoggedDose(entry)}</Text>}
+      onPress={() => router.navigate(`/dose/${entry.log.id}`)}
     />
   );
 }
