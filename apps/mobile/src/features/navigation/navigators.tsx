@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { useSettings } from '../../data/settings/hooks';
+import { useNotificationTaps } from '../../parts/notifications/use-notification-taps';
 import { TabBar } from '../../ui/layout/TabBar';
 import { usePalette } from '../../ui/theme/hooks';
 
@@ -23,6 +24,7 @@ export function RootNavigator(): ReactElement {
 }
 
 export function MainNavigator(): ReactElement {
+  useNotificationTaps();
   const palette = usePalette();
   return (
     <Stack
