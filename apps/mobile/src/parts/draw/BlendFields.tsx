@@ -9,7 +9,7 @@ import { AmountField } from '../../ui/fields/AmountField';
 import { TextField } from '../../ui/fields/TextField';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
-import { type BlendRow, blendRowSchema, getBlendRowLabel } from './blend-schema';
+import { type BlendRow, getBlendFieldError, getBlendRowLabel } from './blend-schema';
 
 interface BlendFieldsProps {
   value: readonly BlendRow[];
@@ -28,11 +28,6 @@ export function BlendFields({
     onChange(rows.map((row, index) => (index === rowIndex ? { ...row, ...patch } : row)));
   }
 
-  function getFieldError(row: BlendRow, fieldName: keyof BlendRow): string | undefined {
-    if (!isSubmitted && row[fieldName].trim() === '') return undefined;
-    return blendRowSchema.shape[fieldName].safeParse(row[fieldName]).error?.issues[0]?.message;
-  }
-
   return (
     <View className="gap-3">
       {rows.length > 0 && (
@@ -49,7 +44,7 @@ export function BlendFields({
               label={label}
               value={row.name}
               onChangeText={(name) => updateRow(index, { name })}
-              error={getFieldError(row, 'name')}
+              error={getBlendFieldError('name', row.name, isSubmitted)}
               autoCorrect={false}
               className="mr-2 flex-[4]"
             />
@@ -59,7 +54,7 @@ export function BlendFields({
               spec={AMOUNT_SPECS.vialMg}
               value={row.vialMg}
               onChangeText={(vialMg) => updateRow(index, { vialMg })}
-              error={getFieldError(row, 'vialMg')}
+              error={getBlendFieldError('vialMg', row.vialMg, isSubmitted)}
               className="flex-[3]"
             />
             <IconButton

@@ -1,4 +1,4 @@
-import type { MeasuredDraw } from '@drawline/core/draw';
+import type { Draw } from '@drawline/core/draw';
 import type Fraction from 'fraction.js';
 import type { ReactElement } from 'react';
 import { Notice } from '../../ui/Notice';
@@ -6,7 +6,7 @@ import { describeShortage, describeTooSmall } from './draw-text';
 import { type OfferHandlers, OfferList } from './OfferList';
 
 interface DrawCautionsProps extends Pick<OfferHandlers, 'onWaterChange'> {
-  draw: MeasuredDraw;
+  draw: Draw;
   remainingMl?: Fraction;
 }
 
@@ -15,7 +15,8 @@ export function DrawCautions({
   draw,
   remainingMl,
   onWaterChange,
-}: DrawCautionsProps): ReactElement {
+}: DrawCautionsProps): ReactElement | null {
+  if (draw.verdict === 'more-than-vial') return null;
   return (
     <>
       {remainingMl?.lt(draw.volumeMl) && (

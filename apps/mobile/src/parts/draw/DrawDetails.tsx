@@ -56,7 +56,7 @@ function VerdictDetails({
   if (draw.verdict === 'overflow') {
     return (
       <>
-        <FieldError message={describeOverflow(draw, scale)} />
+        <FieldError message={describeOverflow(draw, scale.syringeMl)} />
         <OfferList advice={draw} {...handlers} />
       </>
     );

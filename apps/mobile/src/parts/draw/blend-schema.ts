@@ -6,7 +6,7 @@ import {
 } from '@drawline/core/records';
 import { z } from 'zod';
 
-export const blendRowSchema = z.object({
+const blendRowSchema = z.object({
   name: z
     .string()
     .trim()
@@ -27,4 +27,14 @@ export function toBlendRows(blend: readonly BlendComponent[]): BlendRow[] {
 /** The dosed compound is number 1, so the row at index 0 is "Compound 2". */
 export function getBlendRowLabel(index: number): string {
   return `Compound ${index + 2}`;
+}
+
+/** Empty `text` is an error only when `isSubmitted` is true. */
+export function getBlendFieldError(
+  fieldName: keyof BlendRow,
+  text: string,
+  isSubmitted: boolean,
+): string | undefined {
+  if (!isSubmitted && text.trim() === '') return undefined;
+  return blendRowSchema.shape[fieldName].safeParse(text).error?.issues[0]?.message;
 }

@@ -3,6 +3,7 @@ import {
   describeQuantity,
   formatAmount,
   formatDose,
+  formatFigure,
   MCG_PER_MG,
   roundQuantity,
   toFraction,
@@ -12,6 +13,7 @@ import {
   type DrawInput,
   type DrawOffer,
   formatUnits,
+  getCapacityUnits,
   getDeliveredMcg,
   getEnclosingLines,
   isRounded,
@@ -22,6 +24,7 @@ import {
   type Solution,
   type SyringeScale,
 } from '@drawline/core/draw';
+import type { SyringeMl } from '@drawline/core/records';
 import { upperFirst } from 'es-toolkit';
 import type Fraction from 'fraction.js';
 
@@ -34,6 +37,11 @@ export interface DrawResult {
 /** Keeps enough places to differ from the shown units, and so from any limit that the draw crosses. */
 export function describeExactUnits({ exactUnits }: MeasuredDraw): string {
   return describeQuantity(exactUnits, 'units', roundToHalfUnit(exactUnits));
+}
+
+/** The figure of `describeExactUnits`, as in "30.2" or "≈6.67". */
+export function formatExactUnits({ exactUnits }: MeasuredDraw): string {
+  return formatFigure(exactUnits, 'units', roundToHalfUnit(exactUnits));
 }
 
 export function describeScale({ syringeMl, unitsPerLine }: SyringeScale): string {
@@ -50,26 +58,35 @@ export function describeEdgePosition(units: number, scale: SyringeScale): string
   return `Read this edge: halfway between ${lowerUnits} and ${upperUnits}`;
 }
 
-/** Says what the shown mark delivers, after the exact units when rounding moved them. */
-export function describeDelivery(solution: Solution, draw: MeasuredDraw): string {
-  const { exactUnits, shownUnits } = draw;
-  const deliveredMcg = getDeliveredMcg(solution, toFraction(shownUnits));
-  const deliveryText = `${formatUnits(shownUnits)} is ${describeQuantity(deliveredMcg, 'mcg', draw.exactDoseMcg)}`;
-  if (!isRounded(draw)) {
-    const mgText = describeQuantity(deliveredMcg.div(MCG_PER_MG), 'mg');
-    return `${deliveryText} (${mgText}), from ${describeSolution(solution)}.`;
-  }
-  const { isExact } = roundQuantity(exactUnits, 'units', toFraction(shownUnits));
+function describeShownMark(solution: Solution, draw: MeasuredDraw): string {
+  const deliveredMcg = getDeliveredMcg(solution, toFraction(draw.shownUnits));
+  return `${formatUnits(draw.shownUnits)} is ${describeQuantity(deliveredMcg, 'mcg', draw.exactDoseMcg)}`;
+}
+
+/** Quotes the exact units and what the shown mark delivers. Returns null unless rounding moved them. */
+export function describeRounding(solution: Solution, draw: MeasuredDraw): string | null {
+  if (!isRounded(draw)) return null;
+  const { isExact } = roundQuantity(draw.exactUnits, 'units', toFraction(draw.shownUnits));
   const exactText = `The dose is ${isExact ? 'exactly ' : ''}${describeExactUnits(draw)}`;
-  return shownUnits === 0 ? `${exactText}.` : `${exactText}; ${deliveryText}.`;
+  return draw.shownUnits === 0
+    ? `${exactText}.`
+    : `${exactText}; ${describeShownMark(solution, draw)}.`;
+}
+
+export function describeDelivery(solution: Solution, draw: MeasuredDraw): string {
+  const doseMgText = describeQuantity(draw.exactDoseMcg.div(MCG_PER_MG), 'mg');
+  return (
+    describeRounding(solution, draw) ??
+    `With ${describeSolution(solution)}, ${describeShownMark(solution, draw)} (${doseMgText}).`
+  );
 }
 
 export function describeSolution({ vialMg, waterMl }: Solution): string {
   return `${formatAmount(vialMg)} mg in ${formatAmount(waterMl)} mL`;
 }
 
-export function describeOverflow(draw: MeasuredDraw, { capacityUnits }: SyringeScale): string {
-  return `${upperFirst(describeExactUnits(draw))}; this syringe holds ${capacityUnits}.`;
+export function describeOverflow(draw: MeasuredDraw, syringeMl: SyringeMl): string {
+  return `${upperFirst(describeExactUnits(draw))}; this syringe holds ${getCapacityUnits(syringeMl)}.`;
 }
 
 export function describeTooSmall(draw: MeasuredDraw): string {
@@ -90,6 +107,13 @@ export function describeMoreThanVial(input: DrawResult['input']): {
     title: `${formatDose(input.doseMcg, 'mg')} (${formatDose(input.doseMcg, 'mcg')}) is more than the ${formatAmount(input.vialMg)} mg in the whole vial.`,
     message: `Check the mcg/mg switch beside the dose: 1 mg is ${MCG_PER_MG} mcg.`,
   };
+}
+
+/** Returns the warning as one sentence, or null when the draw fits. */
+export function describeVerdict({ input, draw }: DrawResult): string | null {
+  if (draw.verdict === 'more-than-vial') return describeMoreThanVial(input).title;
+  if (draw.verdict === 'overflow') return describeOverflow(draw, input.syringeMl);
+  return draw.verdict === 'too-small' ? describeTooSmall(draw) : null;
 }
 
 export function describeShortage(volumeMl: Fraction, remainingMl: Fraction): string {

@@ -5,12 +5,11 @@ import {
   formatVolume,
   isRounded,
   type MeasuredDraw,
-  roundToHalfUnit,
   type SyringeScale,
 } from '@drawline/core/draw';
 import type Fraction from 'fraction.js';
 import type { SyringeContent } from '../../ui/syringe/Syringe';
-import { describeExactUnits, type DrawResult } from './draw-text';
+import { describeExactUnits, type DrawResult, formatExactUnits } from './draw-text';
 
 export interface GaugeState {
   tone: 'muted' | 'brand' | 'caution' | 'danger';
@@ -101,10 +100,6 @@ function getOverflowState(
     content: { type: 'overflow', label: `${excessText} too many` },
     accessibilityLabel: `A ${syringeMl} mL syringe cannot hold ${describeExactUnits(draw)}`,
   };
-}
-
-function formatExactUnits({ exactUnits }: MeasuredDraw): string {
-  return formatFigure(exactUnits, 'units', roundToHalfUnit(exactUnits));
 }
 
 function listStatistics(draw: MeasuredDraw): string[] {

@@ -1,0 +1,1 @@
+export { VialCalculatorScreen as default } from '../../../../src/features/calculator/VialCalculatorScreen';
