@@ -1,3 +1,4 @@
+import { DEFAULT_MAX_GROUP_RECORD_COUNT } from '@drawline/core/sync';
 import { type DynamicModule, Module } from '@nestjs/common';
 import { z } from 'zod';
 import { SyncService } from './application/sync/sync.service';
@@ -9,7 +10,9 @@ import { createIntegerSetting, type Environment, parseSettings } from './setting
 
 const syncSettingsSchema = z.object({
   SYNC_REQUESTS_PER_MINUTE: createIntegerSetting(1, 1_000_000).default(600),
-  SYNC_MAX_GROUP_RECORDS: createIntegerSetting(1, 100_000_000).default(200_000),
+  SYNC_MAX_GROUP_RECORDS: createIntegerSetting(1, 100_000_000).default(
+    DEFAULT_MAX_GROUP_RECORD_COUNT,
+  ),
 });
 
 @Module({ controllers: [SyncController] })

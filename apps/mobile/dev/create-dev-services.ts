@@ -1,17 +1,20 @@
 import { randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
 import { asyncStorageFlags } from '../src/services/async-storage-flags';
+import { expoCipher } from '../src/services/expo-cipher';
 import { expoPhotoPicker } from '../src/services/expo-photo-picker';
 import { expoSqlite } from '../src/services/expo-sqlite';
+import { createHttpSyncClient } from '../src/services/http-sync-client';
 import type { DeviceServices, Services } from '../src/services/services';
 import { createBrowserServices } from './browser/browser-services';
-import { useDevState } from './dev-state';
+import { getBackendUrl, useDevState } from './dev-state';
 import { billingStandIn } from './stand-ins/billing';
 import { adjustableClock } from './stand-ins/clock';
 import { injectAirplaneMode } from './stand-ins/connectivity';
 import { createHealthStandIn } from './stand-ins/health';
 import { injectCameraDenial } from './stand-ins/photo-picker';
 import { injectWriteFailures } from './stand-ins/sqlite';
+import { syncStandIn } from './stand-ins/sync';
 
 async function createDeviceServices(): Promise<DeviceServices> {
   if (Platform.OS === 'web') return createBrowserServices();
@@ -22,6 +25,7 @@ async function createDeviceServices(): Promise<DeviceServices> {
 
 export async function createDevServices(): Promise<Services> {
   await useDevState.persist.rehydrate();
+  const backendUrl = getBackendUrl();
   const deviceServices = await createDeviceServices();
   return {
     ...deviceServices,
@@ -29,6 +33,8 @@ export async function createDevServices(): Promise<Services> {
     sqlite: injectWriteFailures(expoSqlite),
     clock: adjustableClock,
     createUuid: randomUUID,
+    cipher: expoCipher,
+    sync: backendUrl ? createHttpSyncClient(backendUrl) : syncStandIn,
     flags: asyncStorageFlags,
     photoPicker: injectCameraDenial(expoPhotoPicker),
     health: createHealthStandIn(useDevState),

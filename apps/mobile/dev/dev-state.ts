@@ -17,6 +17,7 @@ export interface DevState extends NotifierStandInState, HealthStandInState {
   deniesCamera: boolean;
   /** Overrides `EXPO_PUBLIC_BACKEND_URL` from the next start. Without either, stand-ins replace the backend. */
   backendUrl: string | null;
+  syncMode: 'succeed' | 'slow' | 'fail';
   billingMode: 'succeed' | 'cancel' | 'fail';
   storeEntitlement: Entitlement;
 }
@@ -31,6 +32,7 @@ const DEFAULT_DEV_STATE: DevState = {
   isAirplaneMode: false,
   deniesCamera: false,
   backendUrl: null,
+  syncMode: 'succeed',
   billingMode: 'succeed',
   storeEntitlement: FREE_ENTITLEMENT,
 };

@@ -10,6 +10,7 @@ import { ClockControls } from './ClockControls';
 import { FaultControls } from './FaultControls';
 import { HealthControls } from './HealthControls';
 import { NotificationControls } from './NotificationControls';
+import { SyncControls } from './SyncControls';
 
 export function DevPanel(): ReactElement | null {
   const insets = useSafeAreaInsets();
@@ -34,6 +35,7 @@ export function DevPanel(): ReactElement | null {
           <ClockControls />
           <FaultControls />
           <HealthControls />
+          <SyncControls />
           {Platform.OS === 'web' && <NotificationControls />}
         </Sheet>
       )}

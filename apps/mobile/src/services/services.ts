@@ -1,4 +1,5 @@
 import type { Billing } from './billing';
+import type { Cipher } from './cipher';
 import type { Clock } from './clock';
 import type { Connectivity } from './connectivity';
 import type { Files } from './files';
@@ -9,6 +10,7 @@ import type { Notifier } from './notifier';
 import type { PhotoPicker } from './photo-picker';
 import type { Sharing } from './sharing';
 import type { Sqlite } from './sqlite';
+import type { SyncClient } from './sync-client';
 import type { SystemSettings } from './system-settings';
 
 /** The services whose adapters need a phone's operating system. */
@@ -26,6 +28,9 @@ export interface Services extends DeviceServices {
   sqlite: Sqlite;
   clock: Clock;
   createUuid: () => string;
+  cipher: Cipher;
+  /** Null in a build without a backend address. */
+  sync: SyncClient | null;
   flags: Flags;
   photoPicker: PhotoPicker;
   health: Health;

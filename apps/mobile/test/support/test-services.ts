@@ -1,8 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import { createStore } from 'zustand/vanilla';
 import { createHealthStandIn, DEFAULT_HEALTH_STATE } from '../../dev/stand-ins/health';
 import { createNotifierStandIn, DEFAULT_NOTIFIER_STATE } from '../../dev/stand-ins/notifier';
+import { createInMemorySyncServer } from '../../dev/stand-ins/sync-server';
 import type { Files } from '../../src/services/files';
 import type { KeyStore } from '../../src/services/key-store';
+import { nodeCipher } from './node-cipher';
 import { createTestDatabase } from './test-database';
 
 /** Permission starts as granted. `store` holds the pending and the delivered notifications. */
@@ -71,6 +74,8 @@ export async function createTestServices() {
     health: createTestHealth(),
     files: createTestFiles(),
     keyStore: createTestKeyStore(),
+    cipher: nodeCipher,
+    sync: createInMemorySyncServer(randomUUID),
     flags: createTestFlags(),
     sharing: createTestSharing(),
     connectivity: createTestConnectivity(),

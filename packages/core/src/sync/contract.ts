@@ -6,6 +6,8 @@ export const MAX_BODY_BYTES = 1024 * 1024;
 export const MAX_BATCH_RECORD_COUNT = 500;
 /** In base64 characters. */
 export const MAX_SEALED_DATA_LENGTH = 32 * 1024;
+/** Includes deletion markers. Four vials dosed twice a day write about 3,500 records a year. */
+export const DEFAULT_MAX_GROUP_RECORD_COUNT = 200_000;
 
 export const syncTokenSchema = z.string().regex(/^[0-9a-f]{64}$/);
 
@@ -47,6 +49,9 @@ export const pullReplySchema = z.object({
   hasMore: z.boolean(),
 });
 
+/** Has a body, so that another server's empty reply cannot pass for an erasure. */
+export const eraseReplySchema = z.object({ isErased: z.literal(true) });
+
 export const syncRefusalSchema = z.object({
   code: z.enum(['group-unknown', 'group-erased', 'group-full']),
 });
@@ -56,6 +61,7 @@ export type PushRequest = z.infer<typeof pushRequestSchema>;
 export type PushReply = z.infer<typeof pushReplySchema>;
 export type PullQuery = z.infer<typeof pullQuerySchema>;
 export type PullReply = z.infer<typeof pullReplySchema>;
+export type EraseReply = z.infer<typeof eraseReplySchema>;
 export type SyncRefusalCode = z.infer<typeof syncRefusalSchema>['code'];
 
 const REFUSAL_MESSAGES: Record<SyncRefusalCode, string> = {
@@ -70,4 +76,8 @@ export class SyncRefusalError extends Error {
     super(REFUSAL_MESSAGES[code]);
     this.name = 'SyncRefusalError';
   }
+}
+
+export function isSyncRefusal(error: unknown, code: SyncRefusalCode): boolean {
+  return error instanceof SyncRefusalError && error.code === code;
 }

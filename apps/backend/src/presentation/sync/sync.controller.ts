@@ -1,4 +1,5 @@
 import {
+  type EraseReply,
   type PullQuery,
   pullQuerySchema,
   type PullReply,
@@ -49,8 +50,8 @@ export class SyncController {
   }
 
   @Delete('group')
-  @HttpCode(HttpStatus.NO_CONTENT)
-  eraseGroup(@SyncToken() token: string): Promise<void> {
-    return this.service.eraseGroup(token);
+  async eraseGroup(@SyncToken() token: string): Promise<EraseReply> {
+    await this.service.eraseGroup(token);
+    return { isErased: true };
   }
 }

@@ -1,0 +1,1 @@
+export { EnterSyncCodeScreen as default } from '../../src/features/sync/EnterSyncCodeScreen';
