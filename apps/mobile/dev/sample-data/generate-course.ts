@@ -10,9 +10,9 @@ import {
   type CalendarDate,
   type DeviceTime,
   type EpochMs,
+  getDayStart,
   getToday,
   MINUTE_MS,
-  toInstant,
   toLocalDateTime,
 } from '@drawline/core/time';
 import { getSkipId } from '../../src/data/courses/course-commands';
@@ -43,10 +43,6 @@ function getProgressDate({ startDate, dayCount }: SampleContext, progress: numbe
   return addDays(startDate, Math.floor(dayCount * progress));
 }
 
-function getDayStart({ timeZone }: SampleContext, date: CalendarDate): EpochMs {
-  return toInstant({ date, time: '00:00' }, timeZone);
-}
-
 function generateVersions(context: CourseContext): RecordDraft<'scheduleVersion'>[] {
   const { template, courseId, setUpAt, startDate, timeZone, random } = context;
   const firstVersion = {
@@ -66,17 +62,17 @@ function generateVersions(context: CourseContext): RecordDraft<'scheduleVersion'
   if (!template.timeChange) return [firstVersion];
   const { progress, times } = template.timeChange;
   const from = getProgressDate(context, progress);
-  const createdAt = getDayStart(context, from);
+  const createdAt = getDayStart(from, timeZone);
   return [firstVersion, { ...firstVersion, id: random.createUuid(), createdAt, from, times }];
 }
 
 /** Omits a pause that would not have ended yet, so that every course has doses due. */
 function generatePauses(context: CourseContext): RecordDraft<'pause'>[] {
-  const { template, courseId, now, random } = context;
+  const { template, courseId, now, timeZone, random } = context;
   if (!template.pause) return [];
   const firstDate = getProgressDate(context, template.pause.progress);
-  const from = getDayStart(context, firstDate);
-  const until = getDayStart(context, addDays(firstDate, template.pause.dayCount));
+  const from = getDayStart(firstDate, timeZone);
+  const until = getDayStart(addDays(firstDate, template.pause.dayCount), timeZone);
   return until > now ? [] : [{ id: random.createUuid(), courseId, from, until }];
 }
 
@@ -159,9 +155,9 @@ function generateVialsAndLogs(context: CourseContext, doses: TakenDose[]): Recor
 
 /** Doses that are still within the tolerance are left unlogged. */
 export function generateCourse(template: CourseTemplate, sampleContext: SampleContext): RecordSet {
-  const { startDate, now, random } = sampleContext;
+  const { startDate, now, timeZone, random } = sampleContext;
   const courseId = random.createUuid();
-  const setUpAt = getDayStart(sampleContext, startDate) - random.getInteger(1, 120) * MINUTE_MS;
+  const setUpAt = getDayStart(startDate, timeZone) - random.getInteger(1, 120) * MINUTE_MS;
   const context = { ...sampleContext, template, courseId, setUpAt };
   const versions = generateVersions(context);
   const pauses = generatePauses(context);

@@ -1,3 +1,5 @@
+export * from './calendar';
 export * from './outcomes';
 export * from './regrade';
-export * from './score';
+export { type AdherenceRatio, type AdherenceScore, scoreAdherence } from './score';
+export * from './trend';

@@ -1,4 +1,4 @@
-import { DAY_MS, type EpochMs, toInstant } from '../time';
+import { DAY_MS, type EpochMs, getDayStart } from '../time';
 import {
   isWithinTolerance,
   ON_TIME_TOLERANCE_MS,
@@ -49,7 +49,7 @@ function findGapAtBoundary(
 ): ShortGap | null {
   const { from, timeZone } = version;
   const usualGapMs = getUsualGapMs(version);
-  const endAt = toInstant({ date: from, time: '00:00' }, timeZone) + usualGapMs + 2 * DAY_MS;
+  const endAt = getDayStart(from, timeZone) + usualGapMs + 2 * DAY_MS;
   const planned = listOpenOccurrences(timeline, now, endAt);
   const earlierInstants = [
     ...timeline.logs.map(({ takenAt }) => takenAt),

@@ -32,3 +32,20 @@ export function getMonthStart(date: CalendarDate, monthOffset = 0): CalendarDate
   const monthStart = Date.UTC(parsed.getUTCFullYear(), parsed.getUTCMonth() + monthOffset, 1);
   return fromEpochDay(monthStart / DAY_MS);
 }
+
+/** Returns the latest date at or before `date` whose ISO weekday is `firstWeekday`. */
+export function getWeekStart(date: CalendarDate, firstWeekday: number): CalendarDate {
+  return addDays(date, -((getWeekday(date) - firstWeekday + 7) % 7));
+}
+
+export function getMonthEnd(date: CalendarDate): CalendarDate {
+  return addDays(getMonthStart(date, 1), -1);
+}
+
+export function getEarlierDate(firstDate: CalendarDate, secondDate: CalendarDate): CalendarDate {
+  return firstDate < secondDate ? firstDate : secondDate;
+}
+
+export function getLaterDate(firstDate: CalendarDate, secondDate: CalendarDate): CalendarDate {
+  return firstDate > secondDate ? firstDate : secondDate;
+}

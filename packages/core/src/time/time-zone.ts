@@ -32,6 +32,10 @@ export function toInstant({ date, time }: LocalDateTime, timeZone: string): Epoc
   return resolveWallClock(toEpochDay(date) * DAY_MS + toMinuteOfDay(time) * MINUTE_MS, timeZone);
 }
 
+export function getDayStart(date: CalendarDate, timeZone: string): EpochMs {
+  return toInstant({ date, time: '00:00' }, timeZone);
+}
+
 /** The numeric form of `toInstant`. `wallClockMs` is the local date and time read as UTC. */
 export function resolveWallClock(wallClockMs: number, timeZone: string): EpochMs {
   const offsetBeforeMs = getUtcOffsetMs(wallClockMs - DAY_MS, timeZone);

@@ -1,7 +1,7 @@
 import type { CourseTimeline } from '@drawline/core/schedule';
 import { DAY_MS, type EpochMs } from '@drawline/core/time';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useDatabaseQuery } from '../database/hooks';
+import { type DatabaseQuery, useDatabaseQuery } from '../database/hooks';
 import {
   COURSE_TOPICS,
   type CourseWindow,
@@ -21,16 +21,20 @@ export function useCourseWindow(courseId: string, instant: EpochMs): UseQueryRes
   });
 }
 
-export function useCourseTimeline(
-  courseId: string,
-  enabled = true,
-): UseQueryResult<CourseTimeline> {
-  return useDatabaseQuery({
+/** The result is cached per course, so a change to one course reads no other again. */
+export function createTimelineQuery(courseId: string): DatabaseQuery<CourseTimeline> {
+  return {
     key: ['course-timeline', courseId],
     topics: COURSE_TOPICS,
     courseId,
     read: (orm) => readCourseTimeline(orm, courseId),
     priority: 'background',
-    enabled,
-  });
+  };
+}
+
+export function useCourseTimeline(
+  courseId: string,
+  enabled = true,
+): UseQueryResult<CourseTimeline> {
+  return useDatabaseQuery({ ...createTimelineQuery(courseId), enabled });
 }

@@ -1,0 +1,1 @@
+export { AdherenceScreen as default } from '../../src/features/adherence/AdherenceScreen';
