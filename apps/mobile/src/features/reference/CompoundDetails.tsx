@@ -10,6 +10,7 @@ import {
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../ui/Card';
+import { joinAmountsToUnits } from '../../ui/format/line-breaks';
 import { Notice } from '../../ui/Notice';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
@@ -54,7 +55,7 @@ function TextSection({
   return (
     <Section title={SECTION_TITLES[sectionName]}>
       <Card>
-        <Text selectable>{text}</Text>
+        <Text selectable>{joinAmountsToUnits(text)}</Text>
         {sectionName === 'dose' && compound.dosedInIU && (
           <Notice
             tone="caution"
