@@ -1,5 +1,6 @@
 import type { DoseLog, Vial } from '@drawline/core/records';
-import { desc, eq, type SQL } from 'drizzle-orm';
+import type { EpochMs } from '@drawline/core/time';
+import { desc, eq, gte, type SQL } from 'drizzle-orm';
 import type { Orm } from '../database/database';
 import { doseLogs, vials } from '../schema';
 
@@ -22,4 +23,13 @@ export function readDoseLogEntries(
     .where(condition)
     .orderBy(desc(doseLogs.takenAt), desc(doseLogs.id))
     .limit(limit);
+}
+
+export function readDoseHistory(orm: Orm, since: EpochMs, limit: number): Promise<DoseLogEntry[]> {
+  return readDoseLogEntries(orm, gte(doseLogs.takenAt, since), limit);
+}
+
+export async function hasDoseLogs(orm: Orm): Promise<boolean> {
+  const rows = await orm.select({ id: doseLogs.id }).from(doseLogs).limit(1);
+  return rows.length > 0;
 }
