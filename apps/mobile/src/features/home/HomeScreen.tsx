@@ -1,20 +1,49 @@
-import { router } from 'expo-router';
-import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { Button } from '../../ui/Button';
-import { Screen } from '../../ui/layout/Screen';
-import { EmptyState } from '../../ui/ScreenStates';
+import { View } from 'react-native';
+import { combineQueries } from '../../data/combine-queries';
+import { useHasDoseLogs } from '../../data/dose-logs/hooks';
+import { useSiteUsage } from '../../data/sites/hooks';
+import { useStack } from '../../data/vials/hooks';
+import { useOpenNewVial } from '../../parts/vial/use-open-new-vial';
+import { FloatingActionButton } from '../../ui/FloatingActionButton';
+import { Screen, ScreenScrollView } from '../../ui/layout/Screen';
+import { QueryState } from '../../ui/ScreenStates';
+import { EmptyStack } from './EmptyStack';
+import { RecordLinks } from './RecordLinks';
+import { StackOverview } from './StackOverview';
 
 export function HomeScreen(): ReactElement {
+  const openNewVial = useOpenNewVial();
+  const query = combineQueries({
+    stack: useStack(),
+    siteUsage: useSiteUsage(),
+    hasDoseLogs: useHasDoseLogs(),
+  });
+  const hasVials = query.data !== undefined && query.data.stack.entries.length > 0;
   return (
-    <Screen title="Drawline" navigation="tab">
-      <EmptyState
-        icon={FlaskConical}
-        title="No vials yet"
-        message="Drawline works out the draw and keeps count of what is left."
-      >
-        <Button label="Add your first vial" onPress={() => router.navigate('/vial/new')} />
-      </EmptyState>
+    <Screen title="Drawline" navigation="tab" isScrollable={false}>
+      <ScreenScrollView>
+        <QueryState query={query}>
+          {({ stack, siteUsage, hasDoseLogs }) => (
+            <View className="gap-3 pb-12">
+              {hasVials ? (
+                <StackOverview
+                  stack={stack}
+                  siteId={siteUsage.suggestedSiteId}
+                  hasDoseLogs={hasDoseLogs}
+                />
+              ) : (
+                <EmptyStack hasDoseLogs={hasDoseLogs} onAddVial={openNewVial} />
+              )}
+              {(hasVials || hasDoseLogs) && <RecordLinks />}
+            </View>
+          )}
+        </QueryState>
+      </ScreenScrollView>
+      {hasVials && (
+        <FloatingActionButton icon={Plus} accessibilityLabel="Add vial" onPress={openNewVial} />
+      )}
     </Screen>
   );
 }

@@ -1,0 +1,1 @@
+export { EditDoseScreen as default } from '../../../src/features/dose/EditDoseScreen';
