@@ -8,6 +8,7 @@ import { expoCipher } from './src/services/expo-cipher';
 import { expoPhotoPicker } from './src/services/expo-photo-picker';
 import { expoSqlite } from './src/services/expo-sqlite';
 import { healthStore } from './src/services/health-store';
+import { createHttpAssistantClient } from './src/services/http-assistant-client';
 import { createHttpSyncClient } from './src/services/http-sync-client';
 import { createPhoneServices } from './src/services/phone-services';
 import type { Services } from './src/services/services';
@@ -22,6 +23,7 @@ const services: Services = {
   createUuid: randomUUID,
   cipher: expoCipher,
   sync: backendUrl ? createHttpSyncClient(backendUrl) : null,
+  assistant: backendUrl ? createHttpAssistantClient(backendUrl) : null,
   flags: asyncStorageFlags,
   photoPicker: expoPhotoPicker,
   health: healthStore,

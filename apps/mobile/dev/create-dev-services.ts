@@ -4,10 +4,12 @@ import { asyncStorageFlags } from '../src/services/async-storage-flags';
 import { expoCipher } from '../src/services/expo-cipher';
 import { expoPhotoPicker } from '../src/services/expo-photo-picker';
 import { expoSqlite } from '../src/services/expo-sqlite';
+import { createHttpAssistantClient } from '../src/services/http-assistant-client';
 import { createHttpSyncClient } from '../src/services/http-sync-client';
 import type { DeviceServices, Services } from '../src/services/services';
 import { createBrowserServices } from './browser/browser-services';
 import { getBackendUrl, useDevState } from './dev-state';
+import { createAssistantStandIn } from './stand-ins/assistant';
 import { billingStandIn } from './stand-ins/billing';
 import { adjustableClock } from './stand-ins/clock';
 import { injectAirplaneMode } from './stand-ins/connectivity';
@@ -35,6 +37,9 @@ export async function createDevServices(): Promise<Services> {
     createUuid: randomUUID,
     cipher: expoCipher,
     sync: backendUrl ? createHttpSyncClient(backendUrl) : syncStandIn,
+    assistant: backendUrl
+      ? createHttpAssistantClient(backendUrl)
+      : createAssistantStandIn(useDevState),
     flags: asyncStorageFlags,
     photoPicker: injectCameraDenial(expoPhotoPicker),
     health: createHealthStandIn(useDevState),

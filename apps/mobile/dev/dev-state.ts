@@ -3,11 +3,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { DEV_STATE_STORAGE_KEY } from './automation/automation-api';
+import { type AssistantStandInState, DEFAULT_ASSISTANT_STATE } from './stand-ins/assistant';
 import { DEFAULT_HEALTH_STATE, type HealthStandInState } from './stand-ins/health';
 import { DEFAULT_NOTIFIER_STATE, type NotifierStandInState } from './stand-ins/notifier';
 
 /** The persisted configuration of the stand-ins. */
-export interface DevState extends NotifierStandInState, HealthStandInState {
+export interface DevState extends NotifierStandInState, HealthStandInState, AssistantStandInState {
   showsPanelButton: boolean;
   clockOffsetMs: number;
   /** Null selects the device's zone. */
@@ -25,6 +26,7 @@ export interface DevState extends NotifierStandInState, HealthStandInState {
 const DEFAULT_DEV_STATE: DevState = {
   ...DEFAULT_NOTIFIER_STATE,
   ...DEFAULT_HEALTH_STATE,
+  ...DEFAULT_ASSISTANT_STATE,
   showsPanelButton: true,
   clockOffsetMs: 0,
   timeZone: null,

@@ -5,6 +5,7 @@ import { Badge } from '../../src/ui/Badge';
 import { Sheet } from '../../src/ui/overlays/Sheet';
 import { NotificationBanner } from '../browser/NotificationBanner';
 import { useDevState } from '../dev-state';
+import { AssistantControls } from './AssistantControls';
 import { BillingControls } from './BillingControls';
 import { ClockControls } from './ClockControls';
 import { FaultControls } from './FaultControls';
@@ -36,6 +37,7 @@ export function DevPanel(): ReactElement | null {
           <FaultControls />
           <HealthControls />
           <SyncControls />
+          <AssistantControls />
           {Platform.OS === 'web' && <NotificationControls />}
         </Sheet>
       )}

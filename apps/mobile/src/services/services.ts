@@ -1,3 +1,4 @@
+import type { Assistant } from './assistant';
 import type { Billing } from './billing';
 import type { Cipher } from './cipher';
 import type { Clock } from './clock';
@@ -31,6 +32,8 @@ export interface Services extends DeviceServices {
   cipher: Cipher;
   /** Null in a build without a backend address. */
   sync: SyncClient | null;
+  /** Null in a build without a backend address. */
+  assistant: Assistant | null;
   flags: Flags;
   photoPicker: PhotoPicker;
   health: Health;

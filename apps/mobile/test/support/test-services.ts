@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createStore } from 'zustand/vanilla';
+import { createAssistantStandIn, DEFAULT_ASSISTANT_STATE } from '../../dev/stand-ins/assistant';
 import { createHealthStandIn, DEFAULT_HEALTH_STATE } from '../../dev/stand-ins/health';
 import { createNotifierStandIn, DEFAULT_NOTIFIER_STATE } from '../../dev/stand-ins/notifier';
 import { createInMemorySyncServer } from '../../dev/stand-ins/sync-server';
@@ -76,6 +77,7 @@ export async function createTestServices() {
     keyStore: createTestKeyStore(),
     cipher: nodeCipher,
     sync: createInMemorySyncServer(randomUUID),
+    assistant: createAssistantStandIn(createStore(() => DEFAULT_ASSISTANT_STATE)),
     flags: createTestFlags(),
     sharing: createTestSharing(),
     connectivity: createTestConnectivity(),

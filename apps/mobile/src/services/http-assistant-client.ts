@@ -2,7 +2,7 @@ import { ASSISTANT_TIMEOUT_MS, assistantReplySchema } from '@drawline/core/assis
 import type { Assistant } from './assistant';
 import { requestJson } from './http';
 
-export function createAssistantClient(baseUrl: string): Assistant {
+export function createHttpAssistantClient(baseUrl: string): Assistant {
   return {
     askQuestion: (question) =>
       requestJson({
