@@ -11,6 +11,7 @@ import { ClockControls } from './ClockControls';
 import { FaultControls } from './FaultControls';
 import { HealthControls } from './HealthControls';
 import { NotificationControls } from './NotificationControls';
+import { SampleDataControls } from './SampleDataControls';
 import { SyncControls } from './SyncControls';
 
 export function DevPanel(): ReactElement | null {
@@ -32,6 +33,7 @@ export function DevPanel(): ReactElement | null {
       {Platform.OS === 'web' && <NotificationBanner />}
       {isOpen && (
         <Sheet title="Dev panel" onClose={() => setIsOpen(false)}>
+          <SampleDataControls />
           <BillingControls />
           <ClockControls />
           <FaultControls />
