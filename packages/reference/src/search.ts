@@ -5,7 +5,7 @@ import type { Compound } from './compound-schema';
 
 export const MAX_SEARCH_LENGTH = 80;
 
-function splitWords(text: string): string[] {
+export function splitWords(text: string): string[] {
   return (
     text
       .normalize('NFKD')
