@@ -28,3 +28,8 @@ export function getRemainingMl({ vial, readings, logs }: LevelRecords): Fraction
 export function getLevelReadingSpec({ waterMl }: Pick<Vial, 'waterMl'>): AmountSpec {
   return { unit: 'mL', min: 0, max: waterMl };
 }
+
+/** Returns the level from 0 to 1, for drawing. A reading exceeds the water if that was lowered after it. */
+export function getFillRatio(remainingMl: Fraction, { waterMl }: Pick<Vial, 'waterMl'>): number {
+  return Math.min(1, remainingMl.valueOf() / waterMl);
+}

@@ -1,5 +1,5 @@
 import { formatVolume } from '@drawline/core/draw';
-import type { VialSupply } from '@drawline/core/vials';
+import { getFillRatio, type VialSupply } from '@drawline/core/vials';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useCurrentTime } from '../../data/current-time';
@@ -16,8 +16,7 @@ interface LevelBarProps {
 export function LevelBar({ summary }: LevelBarProps): ReactElement {
   const { vial, remainingMl, dosesLeft, expiresOn, dosesBeforeExpiry = null } = summary;
   const { today } = useCurrentTime();
-  // A reading exceeds the water if the water was lowered after it.
-  const fillPercent = Math.min(100, (100 * remainingMl.valueOf()) / vial.waterMl);
+  const fillPercent = 100 * getFillRatio(remainingMl, vial);
   const isCurrentYear = expiresOn.slice(0, 4) === today.slice(0, 4);
   return (
     <View className="gap-1.5">

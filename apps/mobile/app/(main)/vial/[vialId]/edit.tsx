@@ -1,0 +1,1 @@
+export { EditVialScreen as default } from '../../../../src/features/vial/SavedVialScreens';

@@ -1,0 +1,1 @@
+export { VialScreen as default } from '../../../../src/features/vial/VialScreen';

@@ -1,0 +1,1 @@
+export { ReplaceVialScreen as default } from '../../../../src/features/vial/SavedVialScreens';

@@ -1,0 +1,1 @@
+export { NewVialScreen as default } from '../../../src/features/vial/NewVialScreen';

@@ -1,0 +1,1 @@
+export { NewVialEditor as default } from '../../src/parts/vial-form/NewVialEditor';
