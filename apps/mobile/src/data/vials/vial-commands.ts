@@ -6,7 +6,7 @@ import { planScheduleChange, type ScheduleChange } from '@drawline/core/vials';
 import { addScheduleVersion } from '../courses/course-commands';
 import { readCourseWindow } from '../courses/course-reads';
 import type { Transaction } from '../database/database';
-import { deleteRecord, findRecord, saveRecord } from '../database/record-store';
+import { deleteRecord, saveRecord } from '../database/record-store';
 import { readSettings } from '../settings/settings-store';
 import { readCurrentVials, readStoredVial, type StoredVial, summarizeVial } from './vial-summary';
 
@@ -15,8 +15,6 @@ export type VialFields = Omit<
   Vial,
   'id' | 'courseId' | 'previousVialId' | 'createdAt' | 'updatedAt'
 >;
-
-export type CreateVialResult = 'created' | 'limit-reached';
 
 async function requireVial({ orm }: Transaction, vialId: string): Promise<StoredVial> {
   const storedVial = await readStoredVial(orm, vialId);
@@ -38,7 +36,7 @@ export async function createVial(
   transaction: Transaction,
   fields: VialFields,
   rule: ScheduleRule,
-): Promise<CreateVialResult> {
+): Promise<'saved' | 'limit-reached'> {
   if (!(await isBelowVialLimit(transaction))) return 'limit-reached';
   const { now, createUuid } = transaction;
   const courseId = createUuid();
@@ -51,18 +49,22 @@ export async function createVial(
     previousVialId: null,
     createdAt: now,
   });
-  return 'created';
+  return 'saved';
 }
 
-/** Applies `patch` to the stored vial. An empty patch writes nothing, so it cannot win a sync conflict. */
+/** Applies `patch` to the stored vial. An archived vial is left unchanged. */
 export async function updateVial(
   transaction: Transaction,
   vialId: string,
   patch: Partial<VialFields>,
-): Promise<void> {
-  if (Object.keys(patch).length === 0) return;
-  const { vial } = await requireVial(transaction, vialId);
-  await saveRecord(transaction, 'vial', { ...vial, ...patch });
+  scheduleChange: ScheduleChange,
+): Promise<'saved' | 'archived'> {
+  const { vial, isArchived } = await requireVial(transaction, vialId);
+  if (isArchived) return 'archived';
+  // Rewriting an unchanged vial would override an edit that another device has yet to sync.
+  if (Object.keys(patch).length > 0) await saveRecord(transaction, 'vial', { ...vial, ...patch });
+  await changeSchedule(transaction, vial.courseId, scheduleChange);
+  return 'saved';
 }
 
 /** Writes the successor of the vial, which archives it. The plan's limit does not apply. */
@@ -70,18 +72,20 @@ export async function replaceVial(
   transaction: Transaction,
   vialId: string,
   fields: VialFields,
-): Promise<void> {
-  const { vial } = await requireVial(transaction, vialId);
-  const id = deriveRecordId('successor-vial', vialId);
-  const existingSuccessor = await findRecord(transaction.orm, 'vial', id);
+  scheduleChange: ScheduleChange,
+): Promise<'saved' | 'archived'> {
+  const { vial, isArchived } = await requireVial(transaction, vialId);
+  if (isArchived) return 'archived';
   await saveRecord(transaction, 'vial', {
     ...fields,
-    id,
+    id: deriveRecordId('successor-vial', vialId),
     courseId: vial.courseId,
     previousVialId: vialId,
     // `createdAt` orders the vials of a course, also when the device clock is behind.
-    createdAt: existingSuccessor?.createdAt ?? Math.max(transaction.now, vial.createdAt + 1),
+    createdAt: Math.max(transaction.now, vial.createdAt + 1),
   });
+  await changeSchedule(transaction, vial.courseId, scheduleChange);
+  return 'saved';
 }
 
 export async function archiveVial(transaction: Transaction, vialId: string): Promise<void> {
@@ -113,7 +117,7 @@ export async function correctLevel(
 }
 
 /** Plans at commit time, so that a dose logged since the preview is not regraded. */
-export async function changeSchedule(
+async function changeSchedule(
   transaction: Transaction,
   courseId: string,
   change: ScheduleChange,

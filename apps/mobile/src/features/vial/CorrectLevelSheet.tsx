@@ -13,6 +13,7 @@ import { AmountField } from '../../ui/fields/AmountField';
 import { playSaveHaptic } from '../../ui/haptics';
 import { confirmDiscard } from '../../ui/layout/use-discard-guard';
 import { Sheet } from '../../ui/overlays/Sheet';
+import { showToast } from '../../ui/overlays/Toast';
 import { Text } from '../../ui/Text';
 import { useAsyncAction } from '../../ui/use-async-action';
 
@@ -36,6 +37,7 @@ export function CorrectLevelSheet({ summary, onClose }: CorrectLevelSheetProps):
         correctLevel(transaction, summary.vial.id, remainingMl),
       );
       playSaveHaptic();
+      showToast({ message: `Level set to ${formatAmount(remainingMl)} mL` });
       onClose();
     }),
   );

@@ -5,7 +5,7 @@ import { type ReactElement, useState } from 'react';
 import { useCurrentTime } from '../../data/current-time';
 import { useDatabase } from '../../data/database/hooks';
 import type { StackEntry } from '../../data/vials/stack';
-import { changeSchedule, replaceVial, updateVial } from '../../data/vials/vial-commands';
+import { replaceVial, updateVial } from '../../data/vials/vial-commands';
 import { SavedScheduleEditor } from '../../parts/schedule-form/SavedScheduleEditor';
 import {
   getVialPatch,
@@ -14,15 +14,24 @@ import {
 } from '../../parts/vial-form/vial-schema';
 import { VialEditor } from '../../parts/vial-form/VialEditor';
 import { Screen } from '../../ui/layout/Screen';
+import { ListGroup } from '../../ui/ListGroup';
 import { Notice } from '../../ui/Notice';
+import { showAlert } from '../../ui/overlays/dialog-store';
 import { showToast } from '../../ui/overlays/Toast';
 import { EmptyState } from '../../ui/ScreenStates';
 import { confirmScheduleChange, confirmSolutionChange } from './confirmations';
+import { CorrectLevelRow } from './CorrectLevelRow';
+import { DeleteVialButton } from './DeleteVialButton';
 import { VialRoute } from './VialRoute';
 
 const MODE_TEXT = {
   edit: { title: 'Edit vial', saveLabel: 'Save changes', savedMessage: 'Changes saved' },
   replace: { title: 'Replace vial', saveLabel: 'Start new vial', savedMessage: 'Vial replaced' },
+};
+
+const ARCHIVED_ALERT = {
+  title: 'Nothing was saved',
+  message: 'This vial was replaced or deleted on another phone. Home shows your current vials.',
 };
 
 interface SavedVialEditorProps {
@@ -79,12 +88,13 @@ function SavedVialEditor({ mode, entry, savedRule }: SavedVialEditorProps): Reac
     const scheduleChange = { initialRule, rule, correctsStartDate };
     if (isEdit && !(await confirmSolutionChange(vial, { ...vial, ...patch }))) return false;
     if (!(await confirmScheduleChange(database, entry, scheduleChange, currentTime))) return false;
-    await database.write(async (transaction) => {
-      if (isEdit) await updateVial(transaction, vial.id, patch);
-      else await replaceVial(transaction, vial.id, { ...initialVial, ...patch });
-      await changeSchedule(transaction, vial.courseId, scheduleChange);
-    });
-    return true;
+    const result = await database.write((transaction) =>
+      isEdit
+        ? updateVial(transaction, vial.id, patch, scheduleChange)
+        : replaceVial(transaction, vial.id, { ...initialVial, ...patch }, scheduleChange),
+    );
+    if (result === 'archived') await showAlert(ARCHIVED_ALERT);
+    return result === 'saved';
   }
 
   function handleSaved(): void {
@@ -109,6 +119,16 @@ function SavedVialEditor({ mode, entry, savedRule }: SavedVialEditorProps): Reac
       previousDose={entry.lastLog}
       editedVial={isEdit ? entry : undefined}
       scheduleEditor={<SavedScheduleEditor timeline={entry.course} initialRule={initialRule} />}
+      renderActions={(disableDiscardGuard) =>
+        isEdit && (
+          <>
+            <ListGroup>
+              <CorrectLevelRow summary={entry} />
+            </ListGroup>
+            <DeleteVialButton summary={entry} onDeleted={disableDiscardGuard} />
+          </>
+        )
+      }
       onSave={saveVial}
       onSaved={handleSaved}
     />

@@ -28,7 +28,7 @@ export function NewVialEditor({ draft = null, onSaved }: NewVialEditorProps): Re
     });
     // The Paywall opens above the editor, which keeps its input.
     if (result === 'limit-reached') openPaywall('vials');
-    return result === 'created';
+    return result === 'saved';
   }
 
   function handleSaved(): void {

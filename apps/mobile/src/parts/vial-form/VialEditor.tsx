@@ -21,6 +21,8 @@ interface VialEditorProps extends DoseCardsProps {
   /** Shown above the fields. */
   notice?: ReactNode;
   scheduleEditor: ReactNode;
+  /** Renders further actions under the fields. */
+  renderActions?: (disableDiscardGuard: () => void) => ReactNode;
   /** Resolves to false if nothing was saved, which keeps the form open. */
   onSave: (result: VialFormResult) => Promise<boolean>;
   onSaved: () => void;
@@ -38,6 +40,7 @@ export function VialEditor({
   initialValues,
   notice,
   scheduleEditor,
+  renderActions,
   onSave,
   onSaved,
   ...doseProps
@@ -104,6 +107,7 @@ export function VialEditor({
               <Section title={section.title}>{section.content}</Section>
             </View>
           ))}
+          {renderActions?.(disableDiscardGuard)}
         </View>
       </FormProvider>
     </Screen>

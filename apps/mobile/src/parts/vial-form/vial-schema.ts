@@ -6,11 +6,7 @@ import {
   toDoseMcg,
 } from '@drawline/core/amounts';
 import { calculateDraw } from '@drawline/core/draw';
-import {
-  MAX_NAME_LENGTH,
-  MAX_SHELF_LIFE_DAYS,
-  syncedRecordSchemas,
-} from '@drawline/core/records';
+import { MAX_NAME_LENGTH, MAX_SHELF_LIFE_DAYS, syncedRecordSchemas } from '@drawline/core/records';
 import type { ScheduleRule } from '@drawline/core/schedule';
 import { type DeviceTime, getToday } from '@drawline/core/time';
 import { pickChangedFields } from '@drawline/core/vials';
