@@ -41,6 +41,7 @@ export const compoundSchema = z.strictObject({
   regulatoryStatus: z.enum([
     'approved-us',
     'approved-elsewhere',
+    'unconfirmed',
     'investigational',
     'research-only',
   ]),

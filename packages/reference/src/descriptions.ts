@@ -4,6 +4,7 @@ import type { Compound, SectionName } from './compound-schema';
 export const REGULATORY_STATUS_LABELS: Record<Compound['regulatoryStatus'], string> = {
   'approved-us': 'Approved in the US',
   'approved-elsewhere': 'Approved outside the US',
+  unconfirmed: 'Approval not confirmed',
   investigational: 'Investigational, not approved',
   'research-only': 'Research use only',
 };
