@@ -1,19 +1,22 @@
 import { DAY_MS, type EpochMs } from '../time';
 import type { CourseHistory, VersionDraft } from './course-history';
-import { getUsualGapMs } from './dose-days';
-import { findPreviousOccurrence, findVersionAt, MAX_ZONE_DIFFERENCE_DAYS } from './occurrences';
+import { findPreviousOccurrence, MAX_ZONE_DIFFERENCE_DAYS } from './occurrences';
 import { getMatchRange, listMatchCandidates, MAX_DATE_LENGTH_MS } from './timeline';
 
 /** Reaches the start of the current date in every zone. */
 const MIN_LOOKBACK_MS = (MAX_ZONE_DIFFERENCE_DAYS + 1) * DAY_MS;
 
-/** Returns the earliest instant that a question about `instant` or a later time can depend on. */
-export function getWindowStart(versions: readonly VersionDraft[], instant: EpochMs): EpochMs {
-  const version = findVersionAt(versions, instant);
-  const currentVersions = version ? versions.slice(versions.indexOf(version)) : [];
-  const lookbackMs = Math.max(MIN_LOOKBACK_MS, ...currentVersions.map(getUsualGapMs));
+/**
+ * Returns the earliest instant that a question about `instant` or a later time can depend on.
+ * `previousTakenAt` is the time of the latest log at or before `instant`.
+ */
+export function getWindowStart(
+  versions: readonly VersionDraft[],
+  instant: EpochMs,
+  previousTakenAt: EpochMs | null,
+): EpochMs {
   const previous = findPreviousOccurrence(versions, instant);
-  return Math.min(instant - lookbackMs, previous?.at ?? Infinity);
+  return Math.min(instant - MIN_LOOKBACK_MS, previous?.at ?? Infinity, previousTakenAt ?? Infinity);
 }
 
 /**

@@ -8,7 +8,7 @@ import {
   getWindowStart,
 } from '@drawline/core/schedule';
 import { DAY_MS, type EpochMs } from '@drawline/core/time';
-import { and, eq, gte, max, notExists, or } from 'drizzle-orm';
+import { and, eq, gte, lte, max, notExists, or } from 'drizzle-orm';
 import type { Topic } from '../database/change-set';
 import type { Orm } from '../database/database';
 import { findRecord } from '../database/record-store';
@@ -66,6 +66,18 @@ async function readSkips(orm: Orm, courseId: string, startAt: EpochMs): Promise<
   return rows.map((row) => row.scheduledFor);
 }
 
+async function readPreviousTakenAt(
+  orm: Orm,
+  courseId: string,
+  instant: EpochMs,
+): Promise<EpochMs | null> {
+  const [row] = await orm
+    .select({ takenAt: max(doseLogs.takenAt) })
+    .from(doseLogs)
+    .where(and(eq(doseLogs.courseId, courseId), lte(doseLogs.takenAt, instant)));
+  return row?.takenAt ?? null;
+}
+
 function readLogs(orm: Orm, courseId: string, startAt: EpochMs): Promise<DoseLog[]> {
   // The course is repeated in both terms so that SQLite uses one index range for each.
   const isInCourse = eq(doseLogs.courseId, courseId);
@@ -89,8 +101,11 @@ export async function readCourseWindow(
   courseId: string,
   instant: EpochMs,
 ): Promise<CourseWindow> {
-  const schedule = await readCourseSchedule(orm, courseId);
-  const windowStart = getWindowStart(schedule.versions, instant);
+  const [schedule, previousTakenAt] = await Promise.all([
+    readCourseSchedule(orm, courseId),
+    readPreviousTakenAt(orm, courseId, instant),
+  ]);
+  const windowStart = getWindowStart(schedule.versions, instant, previousTakenAt);
   const skipInstants = await readSkips(orm, courseId, windowStart);
   for (let marginMs = INITIAL_LOG_MARGIN_MS; ; marginMs *= 4) {
     const startAt = windowStart - marginMs;
