@@ -3,10 +3,12 @@ import type { SystemSettings } from './system-settings';
 
 const ANDROID_12_API_LEVEL = 31;
 
-export const linkingSystemSettings: SystemSettings = {
-  openAppSettings: () => Linking.openSettings(),
-  openExactAlarmSettings:
-    Platform.OS === 'android' && Platform.Version >= ANDROID_12_API_LEVEL
-      ? () => Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM')
-      : null,
-};
+export function createLinkingSystemSettings(): SystemSettings {
+  return {
+    openAppSettings: () => Linking.openSettings(),
+    openExactAlarmSettings:
+      Platform.OS === 'android' && Platform.Version >= ANDROID_12_API_LEVEL
+        ? () => Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM')
+        : null,
+  };
+}

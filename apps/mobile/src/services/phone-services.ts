@@ -2,7 +2,7 @@ import { expoFiles } from './expo-files';
 import { expoKeyStore } from './expo-key-store';
 import { expoNotifier } from './expo-notifier';
 import { expoSharing } from './expo-sharing';
-import { linkingSystemSettings } from './linking-system-settings';
+import { createLinkingSystemSettings } from './linking-system-settings';
 import { createNetInfoConnectivity } from './net-info-connectivity';
 import type { DeviceServices } from './services';
 
@@ -13,6 +13,6 @@ export function createPhoneServices(): DeviceServices {
     keyStore: expoKeyStore,
     sharing: expoSharing,
     connectivity: createNetInfoConnectivity(),
-    systemSettings: linkingSystemSettings,
+    systemSettings: createLinkingSystemSettings(),
   };
 }

@@ -6,7 +6,7 @@ import { Card } from '../../src/ui/Card';
 import { IconButton } from '../../src/ui/IconButton';
 import { LIST_ROW_CLASS, ListRowContent } from '../../src/ui/ListRow';
 import { useDevState } from '../dev-state';
-import { browserNotifier } from './notifier';
+import { browserNotifier } from '../browser/notifier';
 
 /** Shows the newest delivered notification, as a phone's system banner would. */
 export function NotificationBanner(): ReactElement | null {
