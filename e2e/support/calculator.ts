@@ -55,3 +55,8 @@ export function measureDrawing(drawing: Locator) {
     };
   });
 }
+
+/** Returns the large figure of the gauge, with its unit. */
+export function getFigure(app: AppDriver) {
+  return app.page.getByTestId('readout-figure');
+}

@@ -1,7 +1,4 @@
 import Fraction from 'fraction.js';
-import type { DoseUnit } from '../records';
-
-export const MCG_PER_MG = 1000;
 
 /** With at most five integer digits, this stays within the 15 digits that a double round-trips. */
 export const MAX_DECIMAL_PLACES = 10;
@@ -21,17 +18,4 @@ export function formatAmount(
 ): string {
   const fraction = typeof amount === 'number' ? toFraction(amount) : amount;
   return fraction.round(decimalPlaces).toString(decimalPlaces);
-}
-
-export function toDoseMcg(amount: number, doseUnit: DoseUnit): number {
-  return doseUnit === 'mg' ? toFraction(amount).mul(MCG_PER_MG).valueOf() : amount;
-}
-
-/** Returns `doseMcg` in `doseUnit` without the unit name, as a dose field holds it. */
-export function formatDoseAmount(doseMcg: number, doseUnit: DoseUnit): string {
-  return formatAmount(toFraction(doseMcg).div(doseUnit === 'mg' ? MCG_PER_MG : 1));
-}
-
-export function formatDose(doseMcg: number, doseUnit: DoseUnit): string {
-  return `${formatDoseAmount(doseMcg, doseUnit)} ${doseUnit}`;
 }

@@ -33,11 +33,13 @@ export function parseAmount(text: string, spec: AmountSpec): AmountResult {
   if (!isAcceptedUnit(unitText, spec)) return { status: 'invalid', cause: 'unit' };
 
   const value = Number(`${integerDigits}.${fractionDigits}`);
-  if (spec.max >= 1000 && THOUSANDS_PATTERN.test(numberText)) {
+  if (isAmbiguous(numberText, spec)) {
     const candidates = [Number(integerDigits + fractionDigits), value];
     return {
       status: 'ambiguous',
-      readings: candidates.filter((candidate) => isInRange(candidate, spec)).map(toReading),
+      readings: candidates
+        .filter((candidate) => isInRange(candidate, spec))
+        .map((candidate) => ({ value: candidate, text: formatFieldText(candidate, spec) })),
     };
   }
   if (!isInRange(value, spec)) return { status: 'out-of-range', value };
@@ -54,8 +56,13 @@ function isInRange(value: number, { min, max }: AmountSpec): boolean {
   return value >= min && value <= max;
 }
 
-function toReading(value: number): AmountReading {
+/** A separator can mean thousands only in a field whose range reaches them. */
+function isAmbiguous(numberText: string, { max }: AmountSpec): boolean {
+  return max >= 1000 && THOUSANDS_PATTERN.test(numberText);
+}
+
+/** Returns text that `parseAmount` reads as `value`. 1.125 mcg needs a fourth decimal place for that. */
+export function formatFieldText(value: number, spec: AmountSpec): string {
   const text = formatAmount(value);
-  // A decimal such as 1.125 would be ambiguous again without a fourth decimal place.
-  return { value, text: THOUSANDS_PATTERN.test(text) ? `${text}0` : text };
+  return isAmbiguous(text, spec) ? `${text}0` : text;
 }

@@ -5,7 +5,7 @@ import { getExactUnits, type SolutionDose } from './conversions';
 import { MIN_MEASURABLE_UNITS } from './measurement';
 import { findSmallestSyringeMl, getCapacityUnits, SYRINGES } from './syringes';
 
-const TARGET_FILL_PERCENT = 80;
+export const TARGET_FILL_PERCENT = 80;
 
 /** A change to the inputs that clears a warning. `waterMl` applies only to a vial not yet mixed. */
 export interface DrawOffer {

@@ -31,10 +31,10 @@ import { createPlungerControl } from './plunger-control';
 import { ResultCard } from './ResultCard';
 import { SavedVialCard } from './SavedVialCard';
 import { ScaleSwitch } from './ScaleSwitch';
-import { WaterOptionList } from './WaterOptionList';
+import { WaterOptionGrid } from './WaterOptionGrid';
 
 /** Holds the details of every verdict at 320 pt, so that the fields below stay put during typing. */
-const DETAILS_HEIGHT = 172;
+const DETAILS_HEIGHT = 176;
 
 interface CalculatorProps {
   inputs: CalculatorInputs;
@@ -59,6 +59,7 @@ export function Calculator({
   const syringeMl = isLocked(inputs.syringeMl) ? FREE_SYRINGE_ML : inputs.syringeMl;
   const scale = useSyringeScale(syringeMl);
   const result = evaluateInputs(inputs, scale);
+  const waterChoice = result?.waterChoice;
   const gaugeState = getModeGaugeState(mode, result, scale, savedVial?.remainingMl);
   const control = createPlungerControl(inputs, scale, onChange);
   const easierSyringeMl = result && findEasierSyringeMl(result.draw, syringeMl);
@@ -78,9 +79,7 @@ export function Calculator({
   const onWaterChange = savedVial ? undefined : selectWater;
 
   function buildVialDraft(): VialDraft {
-    const waterMl = result?.waterOptions?.length
-      ? formatAmount(result.input.waterMl)
-      : inputs.waterMl;
+    const waterMl = waterChoice ? formatAmount(waterChoice.selectedWaterMl) : inputs.waterMl;
     return { ...inputs, waterMl, syringeMl };
   }
 
@@ -104,7 +103,9 @@ export function Calculator({
           emptyMessage={EMPTY_MESSAGES[mode]}
           onSyringeChange={selectSyringe}
           onWaterChange={onWaterChange}
-        />
+        >
+          {waterChoice && <WaterOptionGrid {...waterChoice} onSelect={selectWater} />}
+        </DrawDetails>
       </PanelSection>
       <View className="gap-3 border-t border-divider px-4 pb-10 pt-3">
         <Card>
@@ -131,13 +132,6 @@ export function Calculator({
           />
         )}
         {savedVial && <SavedVialCard summary={savedVial} result={result} />}
-        {result?.waterOptions && result.draw.verdict !== 'more-than-vial' && (
-          <WaterOptionList
-            options={result.waterOptions}
-            selectedWaterMl={result.input.waterMl}
-            onSelect={selectWater}
-          />
-        )}
         {!savedVial && (
           <BlendCard compoundName={inputs.compoundName} blend={inputs.blend} onChange={onChange} />
         )}

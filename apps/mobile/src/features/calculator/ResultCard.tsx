@@ -75,7 +75,7 @@ function WorkingSteps({ steps }: { steps: WorkingStep[] }): ReactElement {
         </View>
       ))}
       <Text variant="caption" color="muted">
-        The calculation is exact. ≈ marks a figure that is shortened for display.
+        Each step uses the exact result of the one before. Figures are shortened only for display.
       </Text>
     </View>
   );

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import type { VialSummary } from '../../data/vials/vial-summary';
 import { describeOverflow, type DrawResult } from '../../parts/draw/draw-text';
 import { LevelBar } from '../../parts/vial/LevelBar';
+import { VialBadges } from '../../parts/vial/VialBadges';
 import { Card } from '../../ui/Card';
 import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
@@ -18,6 +19,7 @@ export function SavedVialCard({ summary, result }: SavedVialCardProps): ReactEle
   return (
     <Card>
       <Text variant="bodyStrong">{summary.name}</Text>
+      <VialBadges summary={summary} />
       <LevelBar summary={summary} />
       {/* The free tier draws a 1 mL syringe, which can hold a draw that the vial's own does not. */}
       {draw?.verdict === 'fits' && draw.exactUnits.gt(getCapacityUnits(syringeMl)) && (

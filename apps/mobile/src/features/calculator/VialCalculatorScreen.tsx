@@ -14,7 +14,10 @@ export function VialCalculatorScreen(): ReactElement {
   const { vialId } = useLocalSearchParams<{ vialId: string }>();
   const query = useVialSummary(vialId);
   return (
-    <Screen title="Calculator" isScrollable={false}>
+    <Screen
+      title={query.data ? `Calculator: ${query.data.name}` : 'Calculator'}
+      isScrollable={false}
+    >
       <QueryState query={query}>
         {(summary) =>
           summary ? (

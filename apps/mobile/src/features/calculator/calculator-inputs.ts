@@ -8,8 +8,10 @@ import {
 import {
   calculateDraw,
   calculateReverseDraw,
+  type DrawInput,
   getClosestWaterMl,
   listWaterOptions,
+  type SolutionDose,
   type SyringeScale,
   type WaterOption,
 } from '@drawline/core/draw';
@@ -42,9 +44,14 @@ export const EMPTY_INPUTS: CalculatorInputs = {
   blend: [],
 };
 
+export interface WaterChoice {
+  options: WaterOption[];
+  selectedWaterMl: number;
+}
+
 export interface CalculatorResult extends DrawResult {
-  /** Present in the `water` mode, where `input.waterMl` is the volume that the gauge shows. */
-  waterOptions?: WaterOption[];
+  /** Present in the `water` mode when at least one volume fits. */
+  waterChoice?: WaterChoice;
 }
 
 export function readAmount(text: string, spec: AmountSpec): number | null {
@@ -73,20 +80,27 @@ export function evaluateInputs(
   if (doseAmount === null) return null;
   const dose = { vialMg, doseMcg: toDoseMcg(doseAmount, inputs.doseUnit) };
 
-  if (inputs.mode === 'water') {
-    const waterOptions = listWaterOptions(dose, scale);
-    const shownOption =
-      waterOptions.find((option) => option.waterMl === waterMl) ?? waterOptions[0];
-    const input = {
-      ...dose,
-      syringeMl,
-      waterMl: shownOption?.waterMl ?? getClosestWaterMl(dose, syringeMl),
-    };
-    return { input, draw: calculateDraw(input), waterOptions };
-  }
+  if (inputs.mode === 'water') return evaluateWaterOptions(dose, scale, waterMl);
+  return waterMl === null ? null : createDrawResult({ ...dose, waterMl, syringeMl });
+}
 
-  if (waterMl === null) return null;
-  const input = { ...dose, waterMl, syringeMl };
+/** Selects `preferredWaterMl` if it is one of the options, and the first option otherwise. */
+function evaluateWaterOptions(
+  dose: Omit<SolutionDose, 'waterMl'>,
+  scale: SyringeScale,
+  preferredWaterMl: number | null,
+): CalculatorResult {
+  const { syringeMl } = scale;
+  const options = listWaterOptions(dose, scale);
+  const selectedOption = options.find(({ waterMl }) => waterMl === preferredWaterMl) ?? options[0];
+  const waterMl = selectedOption?.waterMl ?? getClosestWaterMl(dose, syringeMl);
+  return {
+    ...createDrawResult({ ...dose, waterMl, syringeMl }),
+    waterChoice: selectedOption && { options, selectedWaterMl: waterMl },
+  };
+}
+
+function createDrawResult(input: DrawInput): DrawResult {
   return { input, draw: calculateDraw(input) };
 }
 

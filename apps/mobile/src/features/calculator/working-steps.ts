@@ -24,9 +24,9 @@ function createTerm(amount: Fraction, unit: QuantityUnit, comparedAmount?: Fract
   return { text: `${text} ${unit}`, isExact };
 }
 
-/** Uses "=" only when every printed term is exact. */
+/** Says "about" unless every printed term is exact. */
 function formatEquation(left: Term, operator: '÷' | '×', right: Term, result: Term): string {
-  const relation = left.isExact && right.isExact && result.isExact ? '=' : '≈';
+  const relation = left.isExact && right.isExact && result.isExact ? '=' : '= about';
   return `${left.text} ${operator} ${right.text} ${relation} ${result.text}`;
 }
 

@@ -46,7 +46,7 @@ export function BlendFields({
               onChangeText={(name) => updateRow(index, { name })}
               error={getBlendFieldError('name', row.name, isSubmitted)}
               autoCorrect={false}
-              className="mr-2 flex-[4]"
+              className="mr-2 flex-1"
             />
             <AmountField
               label="Amount"
@@ -55,7 +55,7 @@ export function BlendFields({
               value={row.vialMg}
               onChangeText={(vialMg) => updateRow(index, { vialMg })}
               error={getBlendFieldError('vialMg', row.vialMg, isSubmitted)}
-              className="flex-[3]"
+              className="w-28"
             />
             <IconButton
               icon={X}

@@ -6,12 +6,12 @@ import { Notice } from '../../ui/Notice';
 import { Magnifier } from '../../ui/syringe/Magnifier';
 import { Text } from '../../ui/Text';
 import {
-  describeDelivery,
   describeEdgePosition,
   describeMoreThanVial,
   describeOverflow,
   describeScale,
   type DrawResult,
+  listDeliveryLines,
 } from './draw-text';
 import { type OfferHandlers, OfferList } from './OfferList';
 
@@ -20,16 +20,18 @@ interface DrawDetailsProps extends OfferHandlers {
   scale: SyringeScale;
   /** Shown while `result` is null. */
   emptyMessage?: string;
+  /** Replaces everything under the caption. */
+  children?: ReactElement;
 }
 
 /** Explains the gauge above it: the magnified edge, or the reason that there is none. */
-export function DrawDetails(props: DrawDetailsProps): ReactElement {
+export function DrawDetails({ children, ...props }: DrawDetailsProps): ReactElement {
   return (
     <View className="grow gap-2">
       <Text variant="small" color="muted" className="text-center">
         {describeScale(props.scale)}
       </Text>
-      <VerdictDetails {...props} />
+      {children ?? <VerdictDetails {...props} />}
     </View>
   );
 }
@@ -68,8 +70,12 @@ function VerdictDetails({
         units={draw.shownUnits}
         label={describeEdgePosition(draw.shownUnits, scale)}
       />
-      <Text variant="caption" color={draw.verdict === 'too-small' ? 'caution' : 'ink'}>
-        {describeDelivery(input, draw)}
+      <Text
+        variant="caption"
+        color={draw.verdict === 'too-small' ? 'caution' : 'ink'}
+        className="text-center"
+      >
+        {listDeliveryLines(input, draw).join('\n')}
       </Text>
     </>
   );

@@ -4,6 +4,7 @@ import {
   formatAmount,
   formatDose,
   formatFigure,
+  formatQuantity,
   MCG_PER_MG,
   roundQuantity,
   toFraction,
@@ -23,10 +24,12 @@ import {
   roundToHalfUnit,
   type Solution,
   type SyringeScale,
+  TARGET_FILL_PERCENT,
 } from '@drawline/core/draw';
 import type { SyringeMl } from '@drawline/core/records';
 import { upperFirst } from 'es-toolkit';
 import type Fraction from 'fraction.js';
+import { formatCount } from '../../ui/format/counts';
 
 /** A draw with the amounts that it was calculated from. */
 export interface DrawResult {
@@ -63,22 +66,30 @@ function describeShownMark(solution: Solution, draw: MeasuredDraw): string {
   return `${formatUnits(draw.shownUnits)} is ${describeQuantity(deliveredMcg, 'mcg', draw.exactDoseMcg)}`;
 }
 
-/** Quotes the exact units and what the shown mark delivers. Returns null unless rounding moved them. */
-export function describeRounding(solution: Solution, draw: MeasuredDraw): string | null {
-  if (!isRounded(draw)) return null;
+/**
+ * Says what the shown mark delivers, after the exact units when rounding moved them. Each of the two
+ * lines fits a small phone, so no amount is separated from its unit.
+ */
+export function listDeliveryLines(solution: Solution, draw: MeasuredDraw): [string, string] {
+  if (!isRounded(draw)) {
+    const doseMgText = formatQuantity(draw.exactDoseMcg.div(MCG_PER_MG), 'mg');
+    return [
+      `${describeShownMark(solution, draw)} (${doseMgText}).`,
+      `${describeSolution(solution)} gives ${formatCount(draw.dosesPerVial, 'dose')}.`,
+    ];
+  }
   const { isExact } = roundQuantity(draw.exactUnits, 'units', toFraction(draw.shownUnits));
-  const exactText = `The dose is ${isExact ? 'exactly ' : ''}${describeExactUnits(draw)}`;
-  return draw.shownUnits === 0
-    ? `${exactText}.`
-    : `${exactText}; ${describeShownMark(solution, draw)}.`;
+  return [
+    `The dose is ${isExact ? 'exactly ' : ''}${describeExactUnits(draw)};`,
+    draw.shownUnits === 0
+      ? 'no syringe has a line for it.'
+      : `${describeShownMark(solution, draw)}.`,
+  ];
 }
 
-export function describeDelivery(solution: Solution, draw: MeasuredDraw): string {
-  const doseMgText = describeQuantity(draw.exactDoseMcg.div(MCG_PER_MG), 'mg');
-  return (
-    describeRounding(solution, draw) ??
-    `With ${describeSolution(solution)}, ${describeShownMark(solution, draw)} (${doseMgText}).`
-  );
+/** Returns null unless rounding moved the units. */
+export function describeRounding(solution: Solution, draw: MeasuredDraw): string | null {
+  return isRounded(draw) ? listDeliveryLines(solution, draw).join(' ') : null;
 }
 
 export function describeSolution({ vialMg, waterMl }: Solution): string {
@@ -138,5 +149,5 @@ export function describeOutOfRangeWater(waterMl: number): string {
   const { min, max } = AMOUNT_SPECS.waterMl;
   return waterMl > max
     ? `No volume of water up to ${max} mL reaches ${MIN_MEASURABLE_UNITS} units.`
-    : `This syringe would need ${formatAmount(waterMl)} mL of water when you mix a new vial, which is under the ${min} mL minimum.`;
+    : `When you mix a new vial, ${formatAmount(waterMl)} mL of water would fill this syringe to about ${TARGET_FILL_PERCENT}%, but that is under the ${min} mL minimum.`;
 }
