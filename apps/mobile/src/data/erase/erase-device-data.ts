@@ -3,8 +3,8 @@ import type { Database } from '../database/database';
 import { eraseLock } from './erase-lock';
 
 /**
- * Deletes everything that the app stores on this phone. The rows go last, because their removal
- * opens Onboarding: after a failure the user is still in Settings and can retry.
+ * Deletes everything that the app stores on this phone. Sync must already be off. The rows go last,
+ * because their removal opens Onboarding: after an earlier failure the user can still retry.
  */
 export function eraseDeviceData(
   database: Database,

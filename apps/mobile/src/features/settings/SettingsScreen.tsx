@@ -1,0 +1,106 @@
+import { router } from 'expo-router';
+import FileText from 'lucide-react-native/icons/file-text';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import Weight from 'lucide-react-native/icons/weight';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSettings, useUpdateSettings } from '../../data/settings/hooks';
+import { DISCLAIMER_PARAGRAPHS } from '../../parts/disclaimer-text';
+import { ReminderSettingsSection } from '../../parts/notifications/ReminderSettingsSection';
+import { SyncSettingsSection } from '../../parts/sync/SyncSettingsSection';
+import { Card } from '../../ui/Card';
+import { SegmentedControl } from '../../ui/fields/SegmentedControl';
+import { Screen } from '../../ui/layout/Screen';
+import { ListGroup } from '../../ui/ListGroup';
+import { ListRow } from '../../ui/ListRow';
+import { Section } from '../../ui/Section';
+import { Text } from '../../ui/Text';
+import { useAsyncAction } from '../../ui/use-async-action';
+import { ExportRow } from './ExportRow';
+import { SubscriptionSection } from './SubscriptionSection';
+
+const WEIGHT_UNIT_OPTIONS = [
+  { value: 'kg', label: 'kg' },
+  { value: 'lb', label: 'lb' },
+] as const;
+
+export function SettingsScreen(): ReactElement {
+  return (
+    <Screen title="Settings">
+      <SubscriptionSection />
+      <ReminderSettingsSection />
+      <UnitsSection />
+      <SyncSettingsSection />
+      <DataSection />
+      <AboutSection />
+    </Screen>
+  );
+}
+
+function UnitsSection(): ReactElement {
+  const { unitsWeight } = useSettings();
+  const update = useAsyncAction(useUpdateSettings());
+  return (
+    <Section title="Units">
+      <ListGroup>
+        <ListRow
+          icon={Weight}
+          title="Body weight"
+          trailing={
+            <View className="w-28">
+              <SegmentedControl
+                accessibilityLabel="Body weight unit"
+                options={WEIGHT_UNIT_OPTIONS}
+                value={unitsWeight}
+                onChange={(unit) => update.run({ unitsWeight: unit })}
+              />
+            </View>
+          }
+        />
+      </ListGroup>
+    </Section>
+  );
+}
+
+function DataSection(): ReactElement {
+  return (
+    <Section title="Your data">
+      <ListGroup>
+        <ExportRow />
+        <ListRow
+          icon={Trash2}
+          title="Delete all data"
+          isDestructive
+          onPress={() => router.navigate('/delete-data')}
+        />
+      </ListGroup>
+    </Section>
+  );
+}
+
+function AboutSection(): ReactElement {
+  return (
+    <Section title="About">
+      <ListGroup>
+        <ListRow
+          icon={ShieldCheck}
+          title="Privacy"
+          subtitle="What leaves this phone, and when"
+          onPress={() => router.navigate('/privacy')}
+        />
+        <ListRow icon={FileText} title="Terms" onPress={() => router.navigate('/terms')} />
+      </ListGroup>
+      <Card>
+        <Text role="heading" aria-level={3} variant="bodyStrong">
+          Not medical advice
+        </Text>
+        {DISCLAIMER_PARAGRAPHS.map((paragraph) => (
+          <Text key={paragraph} variant="caption" color="muted">
+            {paragraph}
+          </Text>
+        ))}
+      </Card>
+    </Section>
+  );
+}
