@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { openDatabase } from '../../src/data/database/database';
+import { getTableName } from 'drizzle-orm';
+import { ALL_TABLES, type Database, openDatabase } from '../../src/data/database/database';
 import { DEFAULT_NOW, DEFAULT_TIME_ZONE } from './record-builders';
 import { createInMemorySqlite } from './sql-js';
 
@@ -22,11 +23,21 @@ export function createManualClock(initialTime = DEFAULT_NOW, initialTimeZone = D
   };
 }
 
-export async function createTestDatabase() {
+export async function createTestDatabase(fileBytes?: Uint8Array) {
   const services = {
-    sqlite: await createInMemorySqlite(),
+    sqlite: await createInMemorySqlite(fileBytes),
     clock: createManualClock(),
     createUuid: () => randomUUID(),
   };
   return { ...services, database: await openDatabase(services) };
+}
+
+/** Returns the rows of every table, keyed by table name. */
+export function readAllRows(database: Database) {
+  return database.read(async (orm) => {
+    const rowsByTable = {};
+    for (const table of ALL_TABLES)
+      rowsByTable[getTableName(table)] = await orm.select().from(table);
+    return rowsByTable;
+  });
 }

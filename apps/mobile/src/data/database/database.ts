@@ -11,6 +11,10 @@ import migrationScripts from './migrations.json';
 import { type TaskPriority, TaskQueue } from './task-queue';
 import { runTransaction } from './transaction';
 
+export const ALL_TABLES: SQLiteTable[] = Object.values(schema).filter((value) =>
+  is(value, SQLiteTable),
+);
+
 export type Orm = SqliteRemoteDatabase;
 
 export interface Transaction {
@@ -83,9 +87,7 @@ export class Database {
   /** Deletes every row of every table, without writing deletion markers. */
   eraseAllRows(): Promise<void> {
     return this.write(async ({ orm, changes }) => {
-      for (const table of Object.values(schema)) {
-        if (is(table, SQLiteTable)) await orm.delete(table);
-      }
+      for (const table of ALL_TABLES) await orm.delete(table);
       for (const topic of ALL_TOPICS) changes.addTopic(topic);
     });
   }
