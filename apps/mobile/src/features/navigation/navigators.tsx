@@ -1,4 +1,4 @@
-import { Stack } from 'expo-router';
+import { Redirect, Stack } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { useSettings } from '../../data/settings/hooks';
@@ -6,11 +6,19 @@ import { useNotificationTaps } from '../../parts/notifications/use-notification-
 import { TabBar } from '../../ui/layout/TabBar';
 import { usePalette } from '../../ui/theme/hooks';
 
+function useIsOnboarded(): boolean {
+  const { disclaimerAcceptedAt, onboardingCompleted } = useSettings();
+  return disclaimerAcceptedAt !== null && onboardingCompleted;
+}
+
+export function NotFoundRedirect(): ReactElement {
+  return <Redirect href={useIsOnboarded() ? '/' : '/onboarding'} />;
+}
+
 /** Every route except onboarding is in the `(main)` group, so no link bypasses the disclaimer. */
 export function RootNavigator(): ReactElement {
   const palette = usePalette();
-  const { disclaimerAcceptedAt, onboardingCompleted } = useSettings();
-  const isOnboarded = disclaimerAcceptedAt !== null && onboardingCompleted;
+  const isOnboarded = useIsOnboarded();
   return (
     <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: palette.page } }}>
       <Stack.Protected guard={isOnboarded}>
