@@ -8,6 +8,7 @@ import type { GaugeState } from './gauge-state';
 
 /** The gauge shares a small screen with the keyboard and a field, so its text grows only this much. */
 const MAX_FONT_SCALE = 1.25;
+const FIGURE_LINE_HEIGHT = 52;
 
 interface DrawGaugeProps {
   state: GaugeState;
@@ -39,11 +40,12 @@ export function DrawGauge({ state, scale, control }: DrawGaugeProps): ReactEleme
             {qualifier}
           </Text>
         </View>
-        <View className="min-h-[52px] flex-row items-center justify-between gap-2">
+        <View className="flex-row items-center justify-between gap-2">
           <View testID="readout-figure" className="shrink flex-row flex-wrap items-baseline">
             <Text
               variant={getFigureVariant(figure)}
               color={tone}
+              style={{ lineHeight: FIGURE_LINE_HEIGHT }}
               maxFontSizeMultiplier={MAX_FONT_SCALE}
             >
               {figure}

@@ -60,7 +60,7 @@ describe('water advice', () => {
   );
 
   test('water under the minimum is mentioned for a new vial', () => {
-    expect(describeOutOfRangeWater(0.48)).toContain('When you mix a new vial, 0.48 mL');
+    expect(describeOutOfRangeWater(0.48)).toContain('0.48 mL of water when you mix a new vial');
   });
 
   test('water over the maximum means that no volume works', () => {

@@ -149,5 +149,5 @@ export function describeOutOfRangeWater(waterMl: number): string {
   const { min, max } = AMOUNT_SPECS.waterMl;
   return waterMl > max
     ? `No volume of water up to ${max} mL reaches ${MIN_MEASURABLE_UNITS} units.`
-    : `When you mix a new vial, ${formatAmount(waterMl)} mL of water would fill this syringe to about ${TARGET_FILL_PERCENT}%, but that is under the ${min} mL minimum.`;
+    : `An ${TARGET_FILL_PERCENT}% fill takes ${formatAmount(waterMl)} mL of water when you mix a new vial; the minimum is ${min} mL.`;
 }

@@ -2,7 +2,7 @@ import type { SyringeScale } from '@drawline/core/draw';
 import { range } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
-import Svg, { Path, Rect, Text as SvgText } from 'react-native-svg';
+import Svg, { G, Path, Rect, Text as SvgText } from 'react-native-svg';
 import { usePalette } from '../theme/hooks';
 import { FONT_FAMILIES } from '../theme/tokens';
 import { useAnimatedNumber } from './use-animated-number';
@@ -53,24 +53,27 @@ export function MagnifiedScale({ scale, units, width }: MagnifiedScaleProps): Re
 
   return (
     <Animated.View style={[{ position: 'absolute', left: edgeOffset }, slideStyle]}>
-      <Svg width={width} height={STRIP_HEIGHT}>
-        {zeroX > 0 && <BarrelTip zeroX={zeroX} />}
-        {/* The outline keeps a line visible over the stopper. */}
-        <Path d={linesPath} stroke={palette.page} strokeOpacity={0.6} strokeWidth={3.5} />
-        <Path testID="scale-lines" d={linesPath} stroke={palette.ink} strokeWidth={1.5} />
-        {lines.map((line, index) => (
-          <SvgText
-            key={index}
-            x={line.x}
-            y={BORE_BOTTOM + 17}
-            textAnchor="middle"
-            fontFamily={line.units === units ? FONT_FAMILIES.monoStrong : FONT_FAMILIES.mono}
-            fontSize={13}
-            fill={line.units === units ? palette.brand : palette.ink}
-          >
-            {String(line.units)}
-          </SvgText>
-        ))}
+      {/* The extra width on the left keeps the barrel's tip covered during a slide. */}
+      <Svg width={width + LINE_SPACING} height={STRIP_HEIGHT} style={{ marginLeft: -LINE_SPACING }}>
+        <G transform={`translate(${LINE_SPACING} 0)`}>
+          {zeroX > 0 && <BarrelTip zeroX={zeroX} />}
+          {/* The outline keeps a line visible over the stopper. */}
+          <Path d={linesPath} stroke={palette.page} strokeOpacity={0.6} strokeWidth={3.5} />
+          <Path testID="scale-lines" d={linesPath} stroke={palette.ink} strokeWidth={1.5} />
+          {lines.map((line, index) => (
+            <SvgText
+              key={index}
+              x={line.x}
+              y={BORE_BOTTOM + 17}
+              textAnchor="middle"
+              fontFamily={line.units === units ? FONT_FAMILIES.monoStrong : FONT_FAMILIES.mono}
+              fontSize={13}
+              fill={line.units === units ? palette.brand : palette.ink}
+            >
+              {String(line.units)}
+            </SvgText>
+          ))}
+        </G>
       </Svg>
     </Animated.View>
   );
@@ -82,7 +85,12 @@ function BarrelTip({ zeroX }: { zeroX: number }): ReactElement {
   const axisY = BORE_TOP + BORE_HEIGHT / 2;
   return (
     <>
-      <Rect width={zeroX} height={STRIP_HEIGHT} fill={palette.page} />
+      <Rect
+        x={-LINE_SPACING}
+        width={zeroX + LINE_SPACING}
+        height={STRIP_HEIGHT}
+        fill={palette.page}
+      />
       <Path d={`M0 ${axisY} H${zeroX}`} stroke={palette.muted} strokeWidth={2} />
       <Path
         d={`M${zeroX} ${BORE_TOP} l-14 8 l-56 4 V${BORE_BOTTOM - 12} l56 4 l14 8 Z`}

@@ -11,10 +11,11 @@ interface PlungerProps {
   geometry: SyringeGeometry;
   /** From 0 (empty) to 1 (at capacity). */
   fillRatio: number;
+  isDraggable: boolean;
 }
 
 /** The moving parts. Only view transforms are animated, so no SVG is redrawn during the motion. */
-export function Plunger({ geometry, fillRatio }: PlungerProps): ReactElement {
+export function Plunger({ geometry, fillRatio, isDraggable }: PlungerProps): ReactElement {
   const { zeroX, scaleLength, flangeX, barrelTop, barrelHeight, thumbPressTravel } = geometry;
   const boreHeight = barrelHeight - 2 * WALL_THICKNESS;
   const boreLength = flangeX - zeroX;
@@ -56,7 +57,7 @@ export function Plunger({ geometry, fillRatio }: PlungerProps): ReactElement {
         </Animated.View>
       </View>
       <Animated.View style={[StyleSheet.absoluteFill, stopperStyle]}>
-        <EdgeMarker x={zeroX} y={barrelTop} />
+        <EdgeMarker x={zeroX} y={barrelTop} isDraggable={isDraggable} />
       </Animated.View>
     </>
   );

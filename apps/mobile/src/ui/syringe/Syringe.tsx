@@ -43,7 +43,11 @@ function SyringeLayers({
       {content.type === 'overflow' ? (
         <OverflowHatching geometry={geometry} label={content.label} />
       ) : (
-        <Plunger geometry={geometry} fillRatio={content.units / scale.capacityUnits} />
+        <Plunger
+          geometry={geometry}
+          fillRatio={content.units / scale.capacityUnits}
+          isDraggable={control !== undefined}
+        />
       )}
       <BarrelFront geometry={geometry} scale={scale} isOverflow={content.type === 'overflow'} />
       {control && (
