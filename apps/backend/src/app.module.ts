@@ -1,4 +1,5 @@
 import { type DynamicModule, Module } from '@nestjs/common';
+import { createAssistantModule } from './assistant.module';
 import { createHealthModule } from './health.module';
 import type { Database } from './infrastructure/database/database';
 import type { Environment } from './settings';
@@ -11,6 +12,10 @@ class AppModule {}
 export function createAppModule(database: Database, environment: Environment): DynamicModule {
   return {
     module: AppModule,
-    imports: [createHealthModule(database), createSyncModule(database, environment)],
+    imports: [
+      createHealthModule(database),
+      createSyncModule(database, environment),
+      createAssistantModule(environment),
+    ],
   };
 }

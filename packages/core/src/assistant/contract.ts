@@ -15,6 +15,7 @@ export const assistantReplySchema = z.object({
   citations: z.array(z.object({ title: z.string(), year: z.int().nullable(), source: z.string() })),
 });
 
+export type AssistantRequest = z.infer<typeof assistantRequestSchema>;
 export type AssistantReply = z.infer<typeof assistantReplySchema>;
 export type AssistantReplyKind = AssistantReply['kind'];
 export type Citation = AssistantReply['citations'][number];

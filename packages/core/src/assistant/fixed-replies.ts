@@ -2,7 +2,7 @@ import type { AssistantReply } from './contract';
 
 export const DOSING_REFUSAL_REPLY: AssistantReply = {
   kind: 'dosing-refusal',
-  text: 'I cannot advise on what to take, how much, when, or what to combine or change, for you or anyone else. Please ask a clinician, such as your doctor or pharmacist. I can tell you what a product label or a study reports.',
+  text: 'I cannot advise on what to take, how much, when, or what to combine or change, for you or anyone else. Please ask a clinician, such as your doctor or pharmacist, and get emergency care if anyone feels seriously unwell. I can tell you what a product label or a study reports.',
   citations: [],
 };
 

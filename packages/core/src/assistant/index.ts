@@ -1,2 +1,3 @@
+export * from './answer-text';
 export * from './contract';
 export * from './fixed-replies';
