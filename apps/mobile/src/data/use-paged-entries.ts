@@ -10,6 +10,8 @@ const FIRST_PAGE_SIZE = 24;
 
 export interface PagedEntries<Entry> {
   query: UseQueryResult<Entry[]>;
+  /** True when the last page is loaded and the plan hides older entries. */
+  hasHiddenEntries: boolean;
   loadNextPage: () => void;
 }
 
@@ -29,10 +31,19 @@ export function usePagedEntries<Entry>(
     read: (orm) => readEntries(orm, since, limit),
     keepsPreviousData: true,
   });
+  const loadedCount = query.data?.length ?? 0;
+  const isLastPage = query.isSuccess && !query.isPlaceholderData && loadedCount < limit;
+  const reachesHistoryLimit = since > 0 && isLastPage;
+  const { data: hasOlderEntry = false } = useDatabaseQuery({
+    key: ['has-older-entry', topics, loadedCount],
+    topics,
+    read: async (orm) => (await readEntries(orm, 0, loadedCount + 1)).length > loadedCount,
+    enabled: reachesHistoryLimit,
+  });
 
   function loadNextPage(): void {
-    if (query.data?.length === limit) setLimit(limit * 2);
+    if (loadedCount === limit) setLimit(limit * 2);
   }
 
-  return { query, loadNextPage };
+  return { query, hasHiddenEntries: reachesHistoryLimit && hasOlderEntry, loadNextPage };
 }

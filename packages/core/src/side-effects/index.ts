@@ -1,1 +1,2 @@
 export * from './dose-link';
+export * from './severity';

@@ -5,6 +5,7 @@ import { asc, desc, gte } from 'drizzle-orm';
 import type { Orm, Transaction } from '../database/database';
 import { saveRecord } from '../database/record-store';
 import { weightEntries } from '../schema';
+import { updateSettings } from '../settings/settings-store';
 
 export interface WeightInput {
   at: EpochMs;
@@ -31,13 +32,14 @@ export function readWeightSamples(orm: Orm, since: EpochMs): Promise<WeightSampl
     .orderBy(asc(weightEntries.at), asc(weightEntries.id));
 }
 
-/** Updates `entry`, or adds a manual entry when `entry` is null. */
-export function saveWeightEntry(
+/** Updates `entry`, or adds a manual entry when `entry` is null. `unit` becomes the displayed unit. */
+export async function saveWeightEntry(
   transaction: Transaction,
   entry: WeightEntry | null,
   { at, amount, unit }: WeightInput,
 ): Promise<void> {
-  return saveRecord(transaction, 'weightEntry', {
+  await updateSettings(transaction, { unitsWeight: unit });
+  await saveRecord(transaction, 'weightEntry', {
     id: entry?.id ?? transaction.createUuid(),
     at,
     kg: entry ? getEditedKg(entry.kg, amount, unit) : toKg(amount, unit),

@@ -19,7 +19,7 @@ const SECTIONS: LegalSection[] = [
       },
       {
         title: 'An export',
-        text: 'It goes only where you share it. It is not encrypted, and it holds no images and no sync key.',
+        text: 'It goes only where you share it. It is not encrypted, and it holds no images and no sync code.',
       },
       {
         title: 'A purchase',

@@ -18,6 +18,7 @@ interface EntryListProps<Entry> extends PagedEntries<Entry> {
 
 export function EntryList<Entry extends { id: string }>({
   query,
+  hasHiddenEntries,
   loadNextPage,
   layout = 'rows',
   renderEntry,
@@ -49,7 +50,7 @@ export function EntryList<Entry extends { id: string }>({
       ListHeaderComponent={<View className="gap-3 px-1 py-3">{children}</View>}
       ListEmptyComponent={<QueryState query={query}>{() => emptyState}</QueryState>}
       ListFooterComponent={
-        <View className="px-1 pb-10 pt-3">{query.isSuccess && <HistoryLimitNotice />}</View>
+        <View className="px-1 pb-10 pt-3">{hasHiddenEntries && <HistoryLimitNotice />}</View>
       }
       // By default FlashList keeps the visible row in position, which would scroll past a new first row.
       maintainVisibleContentPosition={{ disabled: true }}

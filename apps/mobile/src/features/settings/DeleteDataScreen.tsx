@@ -28,7 +28,7 @@ export function DeleteDataScreen(): ReactElement {
           <ListRow
             icon={Smartphone}
             title="Drawline’s data on this phone"
-            subtitle="Vials, schedules, doses, weights, photos, side effects, the assistant chat, settings, reminders and the sync key"
+            subtitle="Vials, schedules, doses, weights, photos, side effects, the assistant chat, settings, reminders and the sync code"
           />
           {cloudSync && (
             <ListRow
@@ -56,7 +56,7 @@ export function DeleteDataScreen(): ReactElement {
           <ListRow
             icon={BadgeCheck}
             title="Any Premium plan"
-            subtitle="Cancel it in your store account"
+            subtitle="Only your store account can cancel it"
           />
         </ListGroup>
       </Section>

@@ -4,13 +4,12 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import Weight from 'lucide-react-native/icons/weight';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useSettings, useUpdateSettings } from '../../data/settings/hooks';
 import { DISCLAIMER_PARAGRAPHS } from '../../parts/disclaimer-text';
 import { ReminderSettingsSection } from '../../parts/notifications/ReminderSettingsSection';
 import { SyncSettingsSection } from '../../parts/sync/SyncSettingsSection';
+import { WeightUnitSwitch } from '../../parts/WeightUnitSwitch';
 import { Card } from '../../ui/Card';
-import { SegmentedControl } from '../../ui/fields/SegmentedControl';
 import { Screen } from '../../ui/layout/Screen';
 import { ListGroup } from '../../ui/ListGroup';
 import { ListRow } from '../../ui/ListRow';
@@ -19,11 +18,6 @@ import { Text } from '../../ui/Text';
 import { useAsyncAction } from '../../ui/use-async-action';
 import { ExportRow } from './ExportRow';
 import { SubscriptionSection } from './SubscriptionSection';
-
-const WEIGHT_UNIT_OPTIONS = [
-  { value: 'kg', label: 'kg' },
-  { value: 'lb', label: 'lb' },
-] as const;
 
 export function SettingsScreen(): ReactElement {
   return (
@@ -48,14 +42,10 @@ function UnitsSection(): ReactElement {
           icon={Weight}
           title="Body weight"
           trailing={
-            <View className="w-28">
-              <SegmentedControl
-                accessibilityLabel="Body weight unit"
-                options={WEIGHT_UNIT_OPTIONS}
-                value={unitsWeight}
-                onChange={(unit) => update.run({ unitsWeight: unit })}
-              />
-            </View>
+            <WeightUnitSwitch
+              value={unitsWeight}
+              onChange={(unit) => update.run({ unitsWeight: unit })}
+            />
           }
         />
       </ListGroup>
@@ -86,7 +76,7 @@ function AboutSection(): ReactElement {
         <ListRow
           icon={ShieldCheck}
           title="Privacy"
-          subtitle="What leaves this phone, and when"
+          subtitle="What leaves this phone"
           onPress={() => router.navigate('/privacy')}
         />
         <ListRow icon={FileText} title="Terms" onPress={() => router.navigate('/terms')} />

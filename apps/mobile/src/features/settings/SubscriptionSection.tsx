@@ -9,7 +9,6 @@ import { PLAN_NAMES, PURCHASES_UNAVAILABLE_MESSAGE } from '../../parts/billing/p
 import { useRestorePurchases } from '../../parts/billing/use-restore-purchases';
 import type { Billing } from '../../services/billing';
 import { useServices } from '../../services/services-context';
-import { Badge } from '../../ui/Badge';
 import { formatDateTime } from '../../ui/format/dates';
 import { openPaywall } from '../../ui/layout/navigation';
 import { ListGroup } from '../../ui/ListGroup';
@@ -27,8 +26,7 @@ export function SubscriptionSection(): ReactElement {
           <ListRow
             icon={Lock}
             title="Free plan"
-            subtitle={`One active vial and ${FREE_HISTORY_DAYS} days of history`}
-            trailing={<Badge tone="brand" label="See plans" />}
+            subtitle={`One active vial and ${FREE_HISTORY_DAYS} days of history. See what Premium adds.`}
             onPress={openPaywall}
           />
         ) : (

@@ -30,7 +30,7 @@ export function CompareSheet({
       <View className="flex-row gap-2">
         {[earlierPhoto, laterPhoto].map((photo) => (
           <View key={photo.id} className="flex-1 gap-1.5">
-            <PhotoImage photo={photo} resizeMode="contain" aspectRatio={2 / 3} />
+            <PhotoImage photo={photo} resizeMode="contain" aspectRatio={3 / 4} />
             <Text variant="monoCaptionStrong" className="text-center">
               {formatDate(getDate(photo))}
             </Text>

@@ -6,9 +6,9 @@ import { z } from 'zod';
 import { useDatabase } from '../../../data/database/hooks';
 import { deletePhoto, savePhotoRow } from '../../../data/photos/photo-store';
 import { useServices } from '../../../services/services-context';
+import { createPastInstantSchema, noteSchema } from '../../../ui/fields/entry-schemas';
 import { EntryNoteField, EntryTimeField } from '../EntryFields';
 import { EntrySheet } from '../EntrySheet';
-import { createPastInstantSchema, noteSchema } from '../form-schemas';
 import { PhotoImage } from './PhotoImage';
 
 interface PhotoSheetProps {

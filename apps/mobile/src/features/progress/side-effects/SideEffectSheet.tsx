@@ -1,3 +1,4 @@
+import { isSevere, SEVERITIES } from '@drawline/core/side-effects';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
@@ -15,8 +16,7 @@ import { EntrySheet } from '../EntrySheet';
 import { createSideEffectSchema } from './side-effect-schema';
 import { TimeAndDoseFields } from './TimeAndDoseFields';
 
-const SEVERITY_OPTIONS = [1, 2, 3, 4, 5].map((value) => ({ value, label: String(value) }));
-const MIN_SEVERITY_WITH_NOTICE = 4;
+const SEVERITY_OPTIONS = SEVERITIES.map((value) => ({ value, label: String(value) }));
 
 interface SideEffectSheetProps {
   /** Null adds an entry. */
@@ -85,7 +85,7 @@ export function SideEffectSheet({ entry, onClose }: SideEffectSheetProps): React
                 }}
               />
             </Field>
-            {field.value !== null && field.value >= MIN_SEVERITY_WITH_NOTICE && (
+            {field.value !== null && isSevere(field.value) && (
               <Notice message="Nobody monitors what you record here. For a severe or worsening symptom, contact a clinician or emergency services." />
             )}
           </>

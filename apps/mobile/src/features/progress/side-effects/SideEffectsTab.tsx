@@ -1,3 +1,4 @@
+import { isSevere } from '@drawline/core/side-effects';
 import Activity from 'lucide-react-native/icons/activity';
 import Link2 from 'lucide-react-native/icons/link-2';
 import Plus from 'lucide-react-native/icons/plus';
@@ -61,7 +62,10 @@ function SideEffectRow({ entry, onPress }: SideEffectRowProps): ReactElement {
             {formatDateTime(entry.at, currentTime)}
           </Text>
         </View>
-        <Badge label={`Severity ${entry.severity}/5`} />
+        <Badge
+          label={`Severity ${entry.severity}/5`}
+          tone={isSevere(entry.severity) ? 'caution' : 'neutral'}
+        />
       </View>
       {entry.linkedDose && (
         <View className="flex-row gap-1.5">

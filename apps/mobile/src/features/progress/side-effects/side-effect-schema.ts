@@ -4,7 +4,7 @@ import type { EpochMs } from '@drawline/core/time';
 import { z } from 'zod';
 import type { DoseLink, SideEffectInput } from '../../../data/side-effects/side-effect-store';
 import type { Clock } from '../../../services/clock';
-import { createPastInstantSchema, noteSchema } from '../form-schemas';
+import { createPastInstantSchema, noteSchema } from '../../../ui/fields/entry-schemas';
 
 export interface SideEffectFields {
   symptom: string;

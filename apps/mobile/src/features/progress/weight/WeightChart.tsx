@@ -6,19 +6,22 @@ import {
   type WeightUnit,
 } from '@drawline/core/weight';
 import { range } from 'es-toolkit/math';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
 import { useCurrentTime } from '../../../data/current-time';
 import { formatDate } from '../../../ui/format/dates';
+import { MeasuredView } from '../../../ui/syringe/MeasuredView';
 import { Text } from '../../../ui/Text';
 import { usePalette } from '../../../ui/theme/hooks';
 import { FONT_FAMILIES } from '../../../ui/theme/tokens';
 
 const PLOT_HEIGHT = 132;
+/** Includes the margins that `LineChart` adds around the plot. */
+const CHART_HEIGHT = PLOT_HEIGHT + 16;
 /** Keeps the first and last markers inside the plot. */
 const PLOT_INSET = 8;
-const AXIS_LABEL_WIDTH = 42;
+const AXIS_LABEL_WIDTH = 44;
 const MAX_MARKER_COUNT = 35;
 
 interface WeightChartProps {
@@ -30,7 +33,6 @@ interface WeightChartProps {
 export function WeightChart({ samples, unit }: WeightChartProps): ReactElement {
   const { timeZone } = useCurrentTime();
   const labelWidth = AXIS_LABEL_WIDTH * useWindowDimensions().fontScale;
-  const [width, setWidth] = useState(0);
   const firstSample = samples[0];
   const lastSample = samples.at(-1);
   if (!firstSample || !lastSample) {
@@ -49,11 +51,12 @@ export function WeightChart({ samples, unit }: WeightChartProps): ReactElement {
       accessible
       role="img"
       aria-label={`Weight chart, from ${formatWeight(firstSample.kg, unit)} on ${firstDateText} to ${formatWeight(lastSample.kg, unit)} on ${lastDateText}`}
-      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
     >
-      {width > labelWidth && (
-        <Plot samples={samples} unit={unit} width={width - labelWidth} labelWidth={labelWidth} />
-      )}
+      <MeasuredView height={CHART_HEIGHT}>
+        {(width) => (
+          <Plot samples={samples} unit={unit} width={width - labelWidth} labelWidth={labelWidth} />
+        )}
+      </MeasuredView>
       <View
         className={`flex-row flex-wrap ${dateTexts.length === 1 ? 'justify-center' : 'justify-between'}`}
         style={{ paddingLeft: labelWidth }}
@@ -102,7 +105,7 @@ function Plot({ samples, unit, width, labelWidth }: PlotProps): ReactElement {
       noOfSections={axis.sectionCount}
       maxValue={axis.sectionCount * axis.step}
       yAxisLabelTexts={range(axis.sectionCount + 1).map((index) =>
-        String(axis.min + index * axis.step),
+        (axis.min + index * axis.step).toFixed(axis.step < 1 ? 1 : 0),
       )}
       yAxisLabelWidth={labelWidth}
       yAxisTextStyle={{ color: palette.muted, fontFamily: FONT_FAMILIES.mono, fontSize: 12 }}

@@ -37,8 +37,8 @@ export function WeightTab({ header }: { header: ReactNode }): ReactElement {
         }
       >
         {header}
-        {latestEntry && <WeightTrendCard latestEntry={latestEntry} />}
         <Button label="Add weight" icon={Plus} onPress={() => setEditor({ entry: null })} />
+        {latestEntry && <WeightTrendCard latestEntry={latestEntry} />}
         <ListGroup>
           <HealthSyncRow />
         </ListGroup>

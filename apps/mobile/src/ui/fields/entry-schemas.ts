@@ -11,5 +11,5 @@ export const noteSchema = z
 export function createPastInstantSchema(clock: Clock): z.ZodNumber {
   return z
     .number()
-    .refine((at) => at <= clock.getNow(), 'Choose a time that is not in the future.');
+    .refine((at) => at <= clock.getNow(), 'This time is in the future. Choose now or earlier.');
 }
