@@ -1,7 +1,7 @@
 import { MAX_NOTE_LENGTH, type Vial } from '@drawline/core/records';
 import type { EpochMs } from '@drawline/core/time';
 import type { ReactElement } from 'react';
-import { type Control, useController } from 'react-hook-form';
+import { type Control, useController, useFormState } from 'react-hook-form';
 import { useCurrentTime } from '../../data/current-time';
 import type { StoredDoseContext } from '../../data/dose-logs/dose-context';
 import { DoseInput } from '../../parts/draw/DoseInput';
@@ -31,6 +31,7 @@ export function DoseFields({ control, state, context }: DoseFieldsProps): ReactE
   const countsAs = useController({ control, name: 'countsAs' });
   const siteId = useController({ control, name: 'siteId' });
   const note = useController({ control, name: 'note' });
+  const { errors, isSubmitted } = useFormState({ control });
   const { vial, solution, remainingMl, previousLog } = context;
 
   function selectVial(selectedVial: Vial): void {
@@ -56,7 +57,7 @@ export function DoseFields({ control, state, context }: DoseFieldsProps): ReactE
           ref={dose.field.ref}
           value={state.dose.amount}
           unit={state.dose.unit}
-          error={dose.formState.errors.dose?.amount?.message}
+          error={isSubmitted ? errors.dose?.amount?.message : undefined}
           onChangeText={(amount) => dose.field.onChange({ ...state.dose, amount })}
           onUnitChange={(unit) => dose.field.onChange({ ...state.dose, unit })}
         />

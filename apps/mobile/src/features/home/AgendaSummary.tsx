@@ -65,10 +65,9 @@ function OccurrenceBadges({ occurrences }: { occurrences: GradedOccurrence[] }):
 function ScheduleStatus({ agenda }: { agenda: CourseAgenda }): ReactElement | null {
   const currentTime = useCurrentTime();
   const { currentOccurrences, dueOccurrence, nextOccurrence, pause } = agenda;
-  if (pause) {
-    const endText = pause.until === null ? 'You resume' : formatDateTime(pause.until, currentTime);
-    return <FigureRow label="Paused until" value={endText} />;
-  }
+  if (pause?.until === null) return <FigureRow label="Schedule" value="Paused" />;
+  if (pause)
+    return <FigureRow label="Paused until" value={formatDateTime(pause.until, currentTime)} />;
   if (dueOccurrence || currentOccurrences.some(({ state }) => state === 'open')) return null;
   if (!nextOccurrence) return <FigureRow label="Schedule" value="Ended" />;
   return <FigureRow label="Next dose" value={formatDateTime(nextOccurrence.at, currentTime)} />;

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { StackEntry } from '../../data/vials/stack';
 import {
+  describeExactUnits,
   describeMoreThanVial,
   describeOverflow,
   describeRounding,
@@ -24,13 +25,16 @@ export function DoseFigures({ entry }: { entry: StackEntry }): ReactElement {
     return <Notice tone="danger" title={title} message="Edit the vial and check mcg or mg." />;
   }
   const changeText = formatUnitsChange(vial, lastLog);
-  const roundingText = describeRounding(vial, draw);
+  // Rounding could show an overflowing draw as a full syringe.
+  const isOverflow = draw.verdict === 'overflow';
+  const unitsText = isOverflow ? describeExactUnits(draw) : formatUnits(draw.shownUnits);
+  const roundingText = isOverflow ? null : describeRounding(vial, draw);
   return (
     <>
       <View className="gap-0.5">
         <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
           <Text variant="monoTitle" color={UNITS_COLORS[draw.verdict]} className="shrink">
-            {formatUnits(draw.shownUnits)}
+            {unitsText}
             {changeText !== null && (
               <Text variant="monoCaptionStrong" color="caution">
                 {` ${changeText}`}
@@ -51,7 +55,7 @@ export function DoseFigures({ entry }: { entry: StackEntry }): ReactElement {
           </Text>
         )}
       </View>
-      {draw.verdict === 'overflow' && (
+      {isOverflow && (
         <Notice
           tone="danger"
           title="Does not fit"

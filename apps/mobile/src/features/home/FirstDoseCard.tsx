@@ -6,6 +6,7 @@ import { useCurrentTime } from '../../data/current-time';
 import { describeCountsAs } from '../../parts/dose/counts-as-text';
 import { describeShortGap } from '../../parts/dose/short-gap-text';
 import { FigureRow } from '../../parts/draw/FigureRow';
+import { VialBadges } from '../../parts/vial/VialBadges';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Notice } from '../../ui/Notice';
@@ -37,6 +38,7 @@ export function FirstDoseCard({
           First dose
         </Text>
         <Text variant="heading">{entry.name}</Text>
+        <VialBadges summary={entry} />
       </View>
       <DoseFigures entry={entry} />
       <View className="gap-0.5">

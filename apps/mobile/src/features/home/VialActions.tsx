@@ -54,7 +54,7 @@ export function VialActions({
             onPress={() => openLogDose(vial.courseId)}
             className="min-h-12 flex-1 justify-center active:opacity-60"
           >
-            <Text variant="caption">{getSiteLabel(siteId)}</Text>
+            <Text variant="caption">Site: {getSiteLabel(siteId)}</Text>
             <Text variant="captionStrong" color="brand">
               Change details
             </Text>
