@@ -20,7 +20,6 @@ defineScreenTest('home', async (app) => {
   await app.launchApp({
     plan: 'lifetime',
     records: buildMixedStack(),
-    devState: { notificationPermission: 'granted' },
   });
   await app.getButton(/^Adherence\. /).waitFor();
 });
@@ -45,6 +44,7 @@ defineScreenTest('home-warnings', async (app) => {
   const log = buildDoseLog(overflowing.vial, '2027-01-31T22:00:00-05:00', { doseMcg: 500 });
   await app.launchApp({
     now: '2027-02-02T00:30:00-05:00',
+    devState: { notificationPermission: 'blocked' },
     records: [overflowing.records, expired.records, { doseLog: [log] }],
   });
   await app.getText('Does not fit').waitFor();
@@ -53,7 +53,6 @@ defineScreenTest('home-warnings', async (app) => {
 defineScreenTest('home-locked', async (app) => {
   await app.launchApp({
     records: buildMixedStack(),
-    devState: { notificationPermission: 'granted' },
   });
   await app.getButton('Choose which vial stays').waitFor();
 });
@@ -62,7 +61,7 @@ defineScreenTest('home-time-zone', async (app) => {
   const { vial, records } = buildCourse();
   await app.launchApp({
     records: [records, { doseLog: [buildDoseLog(vial, DEFAULT_NOW)] }],
-    devState: { timeZone: 'Asia/Tokyo', notificationPermission: 'granted' },
+    devState: { timeZone: 'Asia/Tokyo' },
   });
   await app.getButton('Move to local time').waitFor();
 });
