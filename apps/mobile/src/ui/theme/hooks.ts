@@ -3,11 +3,14 @@ import { IBMPlexMono_600SemiBold } from '@expo-google-fonts/ibm-plex-mono/600Sem
 import { IBMPlexSans_400Regular } from '@expo-google-fonts/ibm-plex-sans/400Regular';
 import { IBMPlexSans_600SemiBold } from '@expo-google-fonts/ibm-plex-sans/600SemiBold';
 import { useFonts } from 'expo-font';
-import { useColorScheme, type ViewStyle } from 'react-native';
+import { createContext, use } from 'react';
+import type { ViewStyle } from 'react-native';
 import { FONT_FAMILIES, type Palette, PALETTES } from './tokens';
 
+export const PaletteContext = createContext<Palette>(PALETTES.light);
+
 export function usePalette(): Palette {
-  return useColorScheme() === 'dark' ? PALETTES.dark : PALETTES.light;
+  return use(PaletteContext);
 }
 
 export function useShadowStyle(): ViewStyle {
