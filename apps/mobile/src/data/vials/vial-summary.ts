@@ -69,15 +69,6 @@ export async function readStoredVial(orm: Orm, vialId: string): Promise<StoredVi
   return storedVial ?? null;
 }
 
-export async function readVialSummary(
-  orm: Orm,
-  vialId: string,
-  today: CalendarDate,
-): Promise<VialSummary | null> {
-  const storedVial = await readStoredVial(orm, vialId);
-  return storedVial && summarizeVial(storedVial, today);
-}
-
 /** Includes archived vials, so the cost grows with the history. */
 export async function readAllVialSummaries(orm: Orm, today: CalendarDate): Promise<VialSummary[]> {
   const storedVials = await readStoredVials(orm);

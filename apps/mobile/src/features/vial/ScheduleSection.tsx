@@ -38,8 +38,8 @@ export function ScheduleSection({ entry }: { entry: StackEntry }): ReactElement 
         {pause && (
           <Notice
             icon={Pause}
-            title="Paused"
-            message={`Since: ${formatDateTime(pause.from, currentTime)}\nUntil: ${pause.until === null ? 'you resume it' : formatDateTime(pause.until, currentTime)}`}
+            title={`Paused until ${pause.until === null ? 'you resume' : formatDateTime(pause.until, currentTime)}`}
+            message={`Started: ${formatDateTime(pause.from, currentTime)}`}
           />
         )}
         <ScheduleSummary timeline={course} />

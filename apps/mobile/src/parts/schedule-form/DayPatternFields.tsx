@@ -97,7 +97,7 @@ function WeekdayField({
   return (
     <Field
       label="Weekdays"
-      hint={isOptional ? 'Optional. A day on then also has to be one of these.' : undefined}
+      hint={isOptional ? 'Optional. Limits the days on to these weekdays.' : undefined}
       error={isSubmitted || weekdays.length > 0 ? errors.weekdays : undefined}
     >
       <View role="group" aria-label="Weekdays" className="flex-row flex-wrap gap-[3px]">

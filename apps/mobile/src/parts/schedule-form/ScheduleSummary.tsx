@@ -35,12 +35,13 @@ export function ScheduleSummary({ timeline }: { timeline: CourseTimeline }): Rea
       <Text variant="bodyStrong" aria-live="polite">
         {rule ? describeSchedule(rule) : 'The schedule has not arrived from your other phone yet.'}
       </Text>
-      <View className="gap-1.5">
-        <Text variant="label" color="muted">
-          {instants.length === 0 ? 'No doses ahead' : 'Next doses'}
-          {instants.length > 0 && rule?.timeZone !== timeZone && ", in your phone's time"}
-        </Text>
-        {instants.length > 0 && (
+      {instants.length === 0 ? (
+        <Text color="muted">No doses ahead.</Text>
+      ) : (
+        <View className="gap-1.5">
+          <Text variant="label" color="muted">
+            {rule?.timeZone === timeZone ? 'Next doses' : "Next doses, in your phone's time"}
+          </Text>
           <View role="list" aria-label="Next doses" className="gap-1">
             {instants.map((instant) => {
               const { date, time } = toLocalDateTime(instant, timeZone);
@@ -52,8 +53,8 @@ export function ScheduleSummary({ timeline }: { timeline: CourseTimeline }): Rea
               );
             })}
           </View>
-        )}
-      </View>
+        </View>
+      )}
     </View>
   );
 }

@@ -1,9 +1,4 @@
-import {
-  type Compound,
-  listCompoundNames,
-  REGULATORY_STATUS_LABELS,
-  searchCompounds,
-} from '@drawline/reference';
+import { type Compound, listCompoundNames, searchCompounds } from '@drawline/reference';
 import { type ReactElement, useState } from 'react';
 import { Keyboard, Pressable, View } from 'react-native';
 import { TextField } from '../../ui/fields/TextField';
@@ -20,7 +15,7 @@ interface CompoundFieldProps {
 }
 
 function describeMatch(name: string, compound: Compound | null): string | undefined {
-  if (compound) return REGULATORY_STATUS_LABELS[compound.regulatoryStatus];
+  if (compound) return 'From the reference.';
   return name.trim() === '' ? undefined : 'Kept as you typed it.';
 }
 

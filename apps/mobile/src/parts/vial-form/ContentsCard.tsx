@@ -14,7 +14,12 @@ const AMOUNT_FIELDS = [
   { name: 'waterMl', label: 'Water' },
 ] as const;
 
-export function ContentsCard(): ReactElement {
+export interface ContentsCardProps {
+  /** False for a saved vial, whose expiry must not move when it is renamed. */
+  prefillsShelfLife?: boolean;
+}
+
+export function ContentsCard({ prefillsShelfLife }: ContentsCardProps): ReactElement {
   const { control, getValues, setValue } = useFormContext<VialFormValues>();
 
   /** Leaves a shelf life that the user has set. */
@@ -33,7 +38,7 @@ export function ContentsCard(): ReactElement {
             name={field.value}
             error={fieldState.error?.message}
             onChange={(name) => {
-              prefillShelfLife(field.value, name);
+              if (prefillsShelfLife) prefillShelfLife(field.value, name);
               field.onChange(name);
             }}
           />

@@ -41,6 +41,7 @@ export function NewVialEditor({ draft = null, onSaved }: NewVialEditorProps): Re
       title="New vial"
       saveLabel="Save vial"
       initialValues={createVialFormValues(draft, currentTime)}
+      prefillsShelfLife
       scheduleEditor={<NewScheduleEditor />}
       onSave={saveVial}
       onSaved={handleSaved}

@@ -8,12 +8,12 @@ import { Screen } from '../../ui/layout/Screen';
 import { useDiscardGuard } from '../../ui/layout/use-discard-guard';
 import { Section } from '../../ui/Section';
 import { useAsyncAction } from '../../ui/use-async-action';
-import { ContentsCard } from './ContentsCard';
+import { ContentsCard, type ContentsCardProps } from './ContentsCard';
 import { DoseCards, type DoseCardsProps } from './DoseCards';
 import { ShelfLifeCard } from './ShelfLifeCard';
 import { type VialFormResult, vialFormSchema, type VialFormValues } from './vial-schema';
 
-interface VialEditorProps extends DoseCardsProps {
+interface VialEditorProps extends ContentsCardProps, DoseCardsProps {
   title: string;
   saveLabel: string;
   /** Read once, when the editor mounts. */
@@ -43,6 +43,7 @@ export function VialEditor({
   renderActions,
   onSave,
   onSaved,
+  prefillsShelfLife,
   ...doseProps
 }: VialEditorProps): ReactElement {
   const form = useForm({
@@ -59,7 +60,7 @@ export function VialEditor({
     {
       title: 'In the vial',
       fieldNames: ['compoundName', 'vialMg', 'waterMl', 'blend'],
-      content: <ContentsCard />,
+      content: <ContentsCard prefillsShelfLife={prefillsShelfLife} />,
     },
     { title: 'Your dose', fieldNames: ['dose'], content: <DoseCards {...doseProps} /> },
     { title: 'Expiry', fieldNames: ['shelfLifeDays'], content: <ShelfLifeCard /> },
