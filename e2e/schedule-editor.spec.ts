@@ -77,3 +77,10 @@ test.describe("an edit after today's dose", () => {
     await expect(app.getText('33%').first()).toBeVisible();
   });
 });
+
+test("a schedule in another zone is previewed in the phone's time", async ({ app }) => {
+  const { vial, records } = buildCourse({ schedule: { timeZone: 'Asia/Tokyo' } });
+  await app.launchApp({ records: [records], route: `/vial/${vial.id}/edit` });
+  await expect(app.getText('This schedule is in Tokyo time.')).toBeVisible();
+  await expect(getNextDoses(app).first()).toHaveText('Today18:00');
+});

@@ -16,12 +16,7 @@ const VIAL_NAME = 'Peptide A';
 const { vial, records } = buildCourse();
 const doseLog = [buildDoseLog(vial, '2027-02-01T08:00:00-05:00')];
 
-test.beforeEach(({ app }) =>
-  app.launchApp({
-    records: [records, { doseLog }],
-    devState: { notificationPermission: 'granted' },
-  }),
-);
+test.beforeEach(({ app }) => app.launchApp({ records: [records, { doseLog }] }));
 
 test('check 10: a free user who adds a second active vial meets the Paywall', async ({ app }) => {
   await app.pressButton('Add vial');

@@ -1,11 +1,8 @@
-import { getUtcOffsetMs } from '@drawline/core/time';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useCurrentTime } from '../../data/current-time';
 import { Card } from '../../ui/Card';
 import { DateField } from '../../ui/fields/DateField';
-import { formatTimeZone } from '../../ui/format/time-zones';
-import { Notice } from '../../ui/Notice';
 import { DayPatternFields, type DayPatternFieldsProps } from './DayPatternFields';
 import { TimesField } from './TimesField';
 
@@ -16,8 +13,7 @@ interface ScheduleFieldsProps extends DayPatternFieldsProps {
 
 export function ScheduleFields({ children, ...props }: ScheduleFieldsProps): ReactElement {
   const { values, errors, onChange } = props;
-  const { now, timeZone, today } = useCurrentTime();
-  const isDeviceTime = getUtcOffsetMs(now, values.timeZone) === getUtcOffsetMs(now, timeZone);
+  const { today } = useCurrentTime();
   return (
     <Card>
       <DayPatternFields {...props} />
@@ -26,11 +22,6 @@ export function ScheduleFields({ children, ...props }: ScheduleFieldsProps): Rea
         error={errors.times}
         onChange={(times) => onChange({ times })}
       />
-      {!isDeviceTime && (
-        <Notice
-          message={`This schedule is in ${formatTimeZone(values.timeZone)} time, which differs from your phone's.`}
-        />
-      )}
       <View className="flex-row flex-wrap gap-3">
         <DateField
           label="First day"

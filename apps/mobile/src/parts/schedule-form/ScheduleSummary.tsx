@@ -3,11 +3,14 @@ import {
   findNextOpenOccurrence,
   ON_TIME_TOLERANCE_MS,
 } from '@drawline/core/schedule';
-import { type EpochMs, toLocalDateTime } from '@drawline/core/time';
+import { type EpochMs, getUtcOffsetMs, toLocalDateTime } from '@drawline/core/time';
+import Globe from 'lucide-react-native/icons/globe';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useCurrentTime } from '../../data/current-time';
 import { formatClockTime, formatRelativeDate } from '../../ui/format/dates';
+import { formatTimeZone } from '../../ui/format/time-zones';
+import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
 import { describeSchedule } from './schedule-text';
 
@@ -35,12 +38,18 @@ export function ScheduleSummary({ timeline }: { timeline: CourseTimeline }): Rea
       <Text variant="bodyStrong" aria-live="polite">
         {rule ? describeSchedule(rule) : 'The schedule has not arrived from your other phone yet.'}
       </Text>
+      {rule && getUtcOffsetMs(now, rule.timeZone) !== getUtcOffsetMs(now, timeZone) && (
+        <Notice
+          icon={Globe}
+          message={`This schedule is in ${formatTimeZone(rule.timeZone)} time. The doses below are in your phone's time.`}
+        />
+      )}
       {instants.length === 0 ? (
         <Text color="muted">No doses ahead.</Text>
       ) : (
         <View className="gap-1.5">
           <Text variant="label" color="muted">
-            {rule?.timeZone === timeZone ? 'Next doses' : "Next doses, in your phone's time"}
+            Next doses
           </Text>
           <View role="list" aria-label="Next doses" className="gap-1">
             {instants.map((instant) => {
