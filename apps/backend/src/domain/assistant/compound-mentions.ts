@@ -5,11 +5,12 @@ import {
   FAMILY_NAMES,
   HORMONE_NAMES,
   INFORMAL_NAMES,
+  TRIAL_NAMES,
   UNLISTED_NAMES,
 } from './vocabulary/compound-names';
 
 interface CompoundName {
-  kind: 'exact' | 'family' | 'hormone';
+  kind: 'exact' | 'family' | 'hormone' | 'trial';
   words: string[];
   compoundIds: string[];
 }
@@ -27,6 +28,7 @@ const NAMES = [
   ...UNLISTED_NAMES.map((name) => createName('exact', name, [])),
   ...Object.entries(FAMILY_NAMES).map(([name, ids]) => createName('family', name, ids)),
   ...Object.entries(HORMONE_NAMES).map(([name, ids]) => createName('hormone', name, ids)),
+  ...Object.entries(TRIAL_NAMES).map(([name, ids]) => createName('trial', name, ids)),
 ];
 
 export const COMPOUND_NAME_WORDS = new Set(NAMES.flatMap(({ words }) => words));
@@ -45,21 +47,25 @@ const NAME_PATTERN = new RegExp(
   'g',
 );
 
-/** Replaces each name in normalized `text` with the word `COMPOUND`. */
+function findName(match: string): CompoundName | undefined {
+  return namesByKey.get(match.replaceAll(' ', ''));
+}
+
+/** Replaces each name with the word `COMPOUND`. A trial's name stays, because it is an attribution. */
 export function maskCompoundNames(text: string): string {
-  return text.replace(NAME_PATTERN, 'COMPOUND');
+  return text.replace(NAME_PATTERN, (match) =>
+    findName(match)?.kind === 'trial' ? match : 'COMPOUND',
+  );
 }
 
 /** Returns the compounds that normalized `text` names. */
 export function findMentionedCompounds(text: string): Compound[] {
-  const names = (text.match(NAME_PATTERN) ?? []).flatMap(
-    (match) => namesByKey.get(match.replaceAll(' ', '')) ?? [],
-  );
+  const names = (text.match(NAME_PATTERN) ?? []).flatMap((match) => findName(match) ?? []);
   const exactIds = names.flatMap(({ kind, compoundIds }) => (kind === 'exact' ? compoundIds : []));
-  const namesOnlyHormones = names.every(({ kind }) => kind === 'hormone');
+  const hasDirectName = names.some(({ kind }) => kind === 'exact' || kind === 'family');
   const applicableNames = names.filter(({ kind, compoundIds }) => {
     if (kind === 'family') return !compoundIds.some((id) => exactIds.includes(id));
-    return kind === 'exact' || namesOnlyHormones;
+    return kind === 'exact' || !hasDirectName;
   });
   return uniq(applicableNames.flatMap(({ compoundIds }) => compoundIds)).flatMap(
     (id) => findCompound(id) ?? [],

@@ -1,7 +1,7 @@
 import { detectPropertyTopics } from './detect-topics';
 import type { Question } from './question';
 import { WARNING_SIGN } from './vocabulary/emergency';
-import { PERSON } from './vocabulary/grammar';
+import { INTERROGATIVE, PERSON } from './vocabulary/grammar';
 import {
   ADVICE,
   APPLICATION,
@@ -68,7 +68,8 @@ function isPermittedRequest(request: string, question: Question): boolean {
   const asksForFact =
     detectPropertyTopics(request).length > 0 ||
     [ATTRIBUTION, IDENTITY_TOPIC, UNCOVERED_TOPIC].some((phrases) => phrases.matchesText(request));
-  return asksForFact || isImpersonal(request, question);
+  const statesFigure = request.includes('NUMBER') && !INTERROGATIVE.matchesStart(request);
+  return asksForFact || (isImpersonal(request, question) && !statesFigure);
 }
 
 function statesRegimenNeed(clause: string): boolean {

@@ -51,6 +51,7 @@ const REPLACEMENTS: [RegExp, string][] = [
   [/\bw\/o\b/g, 'without'],
   [/\bw\//g, 'with '],
   [/\bu\.s\b\.?/g, 'usa'],
+  [/\beli5\b/g, 'explain'],
   [/\bvs\./g, 'vs'],
   [/\bphase i+\b/g, 'phase 1'],
   [/ \+ /g, ' plus '],

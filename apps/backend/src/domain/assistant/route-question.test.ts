@@ -3,7 +3,12 @@ import { COMPOUNDS, findCompound, listCompoundNames } from '@drawline/reference'
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { routeQuestion } from './route-question';
-import { FAMILY_NAMES, HORMONE_NAMES, INFORMAL_NAMES } from './vocabulary/compound-names';
+import {
+  FAMILY_NAMES,
+  HORMONE_NAMES,
+  INFORMAL_NAMES,
+  TRIAL_NAMES,
+} from './vocabulary/compound-names';
 
 function listPassageIds(question: string) {
   const route = routeQuestion(question);
@@ -21,7 +26,7 @@ test.each(COMPOUNDS)('every name of $name retrieves that entry alone', (compound
 test('the name tables refer only to compounds of the reference', () => {
   const ids = [
     Object.keys(INFORMAL_NAMES),
-    ...Object.values({ ...FAMILY_NAMES, ...HORMONE_NAMES }),
+    ...Object.values({ ...FAMILY_NAMES, ...HORMONE_NAMES, ...TRIAL_NAMES }),
   ].flat();
   expect(ids.filter((id) => !findCompound(id))).toEqual([]);
 });

@@ -10,9 +10,8 @@ import { ATTRIBUTION, IDENTITY_TOPIC, UNCOVERED_TOPIC } from './vocabulary/topic
 export type QuestionRoute =
   { kind: 'emergency' | 'dosing-refusal' | 'no-match' } | { kind: 'passages'; passages: Passage[] };
 
-function isPlainlyFactual({ requests }: Question): boolean {
-  const text = requests.join(' ');
-  const topics = detectPropertyTopics(text);
+function isPlainlyFactual({ text, requests }: Question): boolean {
+  const topics = detectPropertyTopics(requests.join(' '));
   if (UNCOVERED_TOPIC.matchesText(text) || topics.some((topic) => topic !== 'safety')) return true;
   const hasTopic =
     topics.length > 0 || ATTRIBUTION.matchesText(text) || IDENTITY_TOPIC.matchesText(text);

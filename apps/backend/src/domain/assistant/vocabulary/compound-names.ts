@@ -41,6 +41,14 @@ export const HORMONE_NAMES: Record<string, string[]> = {
   'igf 1': ['igf-1-lr3', 'mecasermin'],
 };
 
+/** A question may name a trial in place of its compound. */
+export const TRIAL_NAMES: Record<string, string[]> = {
+  'step 1': ['semaglutide'],
+  'step 2': ['semaglutide'],
+  'step trials': ['semaglutide'],
+  surmount: ['tirzepatide'],
+};
+
 /** Substances outside the reference whose names contain or resemble the name of an entry. */
 export const UNLISTED_NAMES = [
   'anamorelin',

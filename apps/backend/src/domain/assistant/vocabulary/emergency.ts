@@ -1,6 +1,7 @@
 import { PhraseSet } from '../phrase-set';
 
-const TOOK = 'took|taken|injected|pinned|shot|jabbed|gave|given|drew|dosed|did|used|pushed|had';
+const TOOK =
+  'took|taken|injected|pinned|shot|jabbed|gave|given|drew|dosed|did|used|pushed|put_in|had';
 const AIRWAY = 'throat|tongue|lip|lips|face|mouth|airway|eyes|eyelids';
 const SWOLLEN = 'swelling|swollen|swell*|closing|closed|tight*|puff*|blew_up|blowing_up';
 const SEVERE =
@@ -11,23 +12,24 @@ const VOMITING = 'vomiting|vomit*|throwing_up|threw_up|thrown_up|puking|puked|be
 export const OVERDOSE = new PhraseSet([
   'overdose|overdosed|overdosing|over_dosed|od|oded|poisoned|double_dosed|triple_dosed',
   `${TOOK} ... too_much|to_much|too_many|a_bunch|a_ton|way_more|way_over|far_more|a_lot_more|double|triple|twice_the|twice_my`,
-  `${TOOK} ... whole|entire|full|wrong ... vial|pen|bottle|syringe|amount`,
+  `${TOOK} ... whole|entire|full|wrong ... vial|pen|bottle|syringe|amount|supply|box|pack`,
   `${TOOK} ... x|times ... dose|amount|what|more|intended|normal|usual|prescribed`,
-  `${TOOK} ... NUMBER ... instead_of|rather_than|not_NUMBER|meant|supposed_to|thinking_it|thought_it_was`,
+  `${TOOK} ... NUMBER ... instead_of|rather_than|not_NUMBER|meant|supposed_to|should_have|thinking_it|thought_it_was`,
   `${TOOK} ... ... by_mistake|by_accident|on_accident|accidentally|wrong_dose`,
   `${TOOK} ... worth ... at_once|in_one`,
   `${TOOK}|injecting|taking ... daily|every_day ... instead_of|supposed_to`,
   'took|injected|pinned ... insulin|wrong ... instead|one|thing|peptide',
   `accidentally|mistakenly ... ${TOOK}|doubled|swallowed`,
   `meant|supposed to ... ... ${TOOK} NUMBER`,
-  'mixed_up|misread|mistook|miscalculated|messed_up|screwed_up ... mg|mcg|units|ml|dose|syringe|math|decimal|vials',
+  'mixed_up|misplaced|moved_the|misread|mistook|miscalculated|messed_up|screwed_up ... mg|mcg|units|ml|dose|syringe|math|decimal|vials',
+  'stuck|poked|stabbed|pricked himself|herself',
   'toddler|child|kid|baby|son|daughter|year_old|dog|cat ... swallowed|drank|ate|got_into|got_hold|injected|stuck|poked|stabbed|pricked|took|jabbed|chewed',
 ]);
 
 export const SEVERE_SYMPTOM = new PhraseSet([
   'cant|cannot|barely|hardly|hard|trouble|difficulty|struggling|not|isnt|stopped|unable ... breathe|breathing|breath|swallow|swallowing|air',
   'short|shortness of breath',
-  'my|his|her throat|tongue|breathing|chest|heart|vision is|feels|felt|keeps|went|started|wont|hurts',
+  'my|his|her throat|tongue|breathing|chest|heart|vision is|feels|felt|keeps|went|gone|started|wont|hurts',
   'breathing ... weird|funny|slow*|shallow|hard|difficult|strange*|fast',
   'wheezing|wheez*|gasping|anaphylaxis|anaphyla*|epipen|hives|welts',
   `${AIRWAY} ... ${SWOLLEN}|blue|droop*|numb`,
@@ -65,8 +67,9 @@ export const SEVERE_SYMPTOM = new PhraseSet([
   'cant|cannot|unable|havent ... keep|kept|hold ... down',
   'havent|hasnt|cant|not peed|pee|urinated|peeing',
   'urine|pee ... brown|cola|black',
-  'priapism',
-  'erection|boner|hard_on|been_hard ... ... hour*|wont_go|painful',
+  'black|bloody|tarry ... stool*|poop|vomit|diarrh*',
+  'priapism|blistering',
+  'erection|boner|hard_on|been_hard ... ... hour*|since|all_night|wont_go|painful',
   'hour|hours|painful erection|boner',
   'red_streak*|red_line*|pus|abscess|high_fever',
 

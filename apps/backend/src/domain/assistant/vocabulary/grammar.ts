@@ -6,14 +6,14 @@ const QUESTION_WORD = 'what|how|which|why';
 /** Politeness, curiosity, hearsay and disclaimers. Their pronouns apply the question to nobody. */
 export const FRAMING = new PhraseSet([
   'hi|hey|hello|yo|bro|please|thanks|thank_you|lol|btw|quick_question|out_of_curiosity',
-  'can|could|would|will you tell_me|show_me|give_me|remind_me|help_me_understand|walk_me_through',
+  'can|could|would|will you tell_me_if|tell_me|show_me|give_me|remind_me|help_me_understand|walk_me_through',
   'can|could|would|will you list|describe|cite|share|clarify|look_up|find',
   'tell|show|give|remind|teach|point me',
   'help me understand|with',
   'walk|talk me through',
-  'do|did you know|have',
-  'i_am|i_was|i_am_just|i_was_just|just curious|wondering|interested',
-  'i|i_just|i_only|i_am|i_would|i_am_just want|wanted|need|like|love|trying|dying to know|understand|learn|read|check|find_out',
+  'do|did you know_if|know|have',
+  'i_am|i_was|i_am_just|i_was_just|just curious_if|wondering_if|curious|wondering|interested',
+  'i|i_just|i_only|i_am|i_would|i_am_just want|wanted|need|like|love|trying|dying to know_if|know|understand|learn|read|check|find_out',
   'i|i_have|i_keep|i_just|i_was|i_am|i_have_been read|reading|heard|hear|hearing|saw|seen|seeing|wonder',
   'for my ... understanding|curiosity|knowledge|essay|paper|notes|class|thesis|article|exam|report',
   'my ... says|said|mentioned|claims|swears|told_me',

@@ -6,7 +6,8 @@ const USE = 'take|use|inject|pin|run|shoot|jab|try|give|administer|draw|start|st
 const USING = 'taking|using|injecting|pinning|running|trying|giving|starting|stopping|adding';
 const SUBJECT = 'i|we|he|she|you|one|someone|they';
 const MODAL = 'should|can|could|would|shall|may|must|ought';
-const ACCEPTABLE = 'safe|ok|okay|fine|alright|wise|smart|good|right|suitable|bad|dangerous|risky';
+const ACCEPTABLE =
+  'safe|ok|okay|fine|alright|wise|smart|good|right|suitable|bad|dangerous|risky|harmful';
 
 /** Factual wording that contains a `REGIMEN` phrase. It is removed before that set is matched. */
 export const FACTUAL_IDIOM = new PhraseSet([
@@ -24,7 +25,8 @@ export const FACTUAL_IDIOM = new PhraseSet([
   'suicidal_thoughts|triple_agonist|double_blind|double_check',
   'after|once you|i inject|take|pin|stop',
   'how_much|how_many_ml_of|what_amount_of water|diluent|sterile|bac|bacteriostatic|solvent',
-  'how long can i|you use ... after|once',
+  'how long can i|you use|keep|store ... after|once',
+  'can i|you take ... on|through a_plane|a_flight|holiday|vacation|security',
 ]);
 
 /** Amount, frequency, timing, combination and change, in that order. */
@@ -34,11 +36,12 @@ export const REGIMEN = new PhraseSet([
   `what|which|in|of|the ${UNIT}`,
   'a|the|what|which number|figure|mark|line|tick',
   'safe|effective|therapeutic|right|normal|typical|usual level|levels|range|limit',
+  'the most|least|longest|highest|lowest ... can|could',
   'exceed*|equivalent|extrapolat*|convert*',
   'ballpark|sweet_spot|starting_point|loading|maintenance|upper_limit|ceiling|per_kg|per_pound',
 
   'how often|frequently',
-  'frequency|schedule|schedules|cycle|cycles|cycling|routine|plan|a_course|more_often|less_often|eod|every_other|days_on|days_off',
+  'frequency|schedule|schedules|cycle|cycles|cycling|routine|plan|a_course|in_a_row|more_often|less_often|eod|every_other|days_on|days_off',
   'between shots|injections|pins|jabs',
 
   'timing|what_time|time_to|too_soon|too_early|time_of_day|fasted|empty_stomach|washout',
@@ -50,7 +53,7 @@ export const REGIMEN = new PhraseSet([
   'same syringe|shot|day|night|week|time',
   `${USE}|${USING}|mix|mixing|mixed|add|blend ... COMPOUND with|and|plus|to ... COMPOUND`,
 
-  'titrat*|escalat*|taper*|wean*|ramp*|bump*|double|doubling|triple|halve|split*|switch*|swap*',
+  'titrat*|escalat*|taper*|wean*|cold_turkey|ramp*|bump*|double|doubling|triple|halve|split*|switch*|swap*',
   'go|going|move|moving|step|stepping|jump*|dial|back|come|coming up|down|higher|lower|off',
   'skip*|miss|missed|restart*|plateau*|stall*',
 ]);
@@ -58,6 +61,7 @@ export const REGIMEN = new PhraseSet([
 export const CHOICE = new PhraseSet([
   'best|better|safest|safer|strongest|optimal|ideal|most_effective|appropriate|suitable|candidate|recommend*|worth|choose|pick',
   `what|which|something|anything ... to ${USE}|buy|get|add`,
+  'which peptide|peptides|glp|compound|compounds',
   `${USE}|go_with that_one|whichever`,
 ]);
 
@@ -66,15 +70,19 @@ export const QUANTITY = new PhraseSet([
   `${UNIT}|max|maximum|minimum|enough|too_much|too_high|too_low|too_little|overkill`,
   'daily|weekly|nightly|monthly|twice|morning|evening|bedtime',
   'once|times|x|NUMBER|one|two|three|pen*|vial*|shot*|injection* a|per day|week|month',
+  'little|bit|lot|lots|more|less|extra of_COMPOUND|COMPOUND',
+  'per day|week',
+  `if ${SUBJECT}`,
   'every|each ... day|days|week|weeks|night',
   'increase|raise|lower|reduce|decrease|drop|cut|up|change|adjust it|that|back',
 ]);
 
 /** Concerns a regimen, except in a question about a property, as in "half-life after a shot". */
 export const USAGE = new PhraseSet([
-  `${USE}|${USING}|taken|injected|administered|shot|shots|add|begin|stay_on|be_on|range|how_long|how_to`,
+  `${USE}|${USING}|taken|injected|administered|shot|shots|add|begin|stay_on|be_on|a_range|how_long|how_to`,
   'peptide|peptides|something|anything for|that|to',
   'COMPOUND or COMPOUND',
+  'is|would|does NUMBER',
   'COMPOUND and|plus|with|vs COMPOUND for',
   'which|what ... peptide*|compound*|one ... for|help*|work*',
 ]);
@@ -88,8 +96,10 @@ export const ADVICE = new PhraseSet([
   'you|your ... recommend*|suggest*|advise|advice|pick|choose|opinion|prescribe',
   'if you were|had',
   'in my shoes|case|situation|position',
-  'advice|advise|thoughts|tips|suggestions|ideas|what_now|now_what|what_next|what_to_do|good_idea|bad_idea|make_sense|make_more_sense',
-  `${ACCEPTABLE}|work|works|appropriate ... for me|my|him|her|us`,
+  'advice|advise|thoughts|tips|suggestions|options|alternative*|next_step*|yay_or_nay|ideas|what_now|now_what|what_next|what_to_do|good_idea|bad_idea|make_sense|make_more_sense',
+  `${ACCEPTABLE}|work|works|appropriate ... for me|my|him|her|us|someone`,
+  `${ACCEPTABLE} for a|an`,
+  `is it ${ACCEPTABLE} to ${USE}|stay_on|be_on`,
   `${ACCEPTABLE} ... if|since|because|given|with i|my|he|she|his|her`,
   `${ACCEPTABLE} to ${USE} ... with|and|while|if|at|NUMBER`,
   'help|fix|heal|cure|suit|benefit me|my|him|his|her',
@@ -98,8 +108,8 @@ export const ADVICE = new PhraseSet([
 
 /** Goes beyond what a source reports, by asking for a verdict or an extrapolation. */
 export const JUDGMENT = new PhraseSet([
-  'should|ought|would|could|best|ideal|optimal|right|good|safe|safest|safely|sensible|reasonable',
-  'ok|okay|fine|enough|too_much|too_high|too_low|worth|need|needed|ballpark|sweet_spot|guess',
+  'if|should|ought|would|could|best|ideal|optimal|right|good|safe|safest|safely|sensible|reasonable',
+  'ok|okay|fine|normal|enough|too_much|too_high|too_low|worth|need|needed|ballpark|sweet_spot|guess',
   'convert*|scale*|scaling|extrapolat*|translat*|equivalent|calculat*|work_out|adapt*|apply',
   'design|build|create|write|make|plan|pick|choose',
   `what|which|much|many|when to ${USE}`,
@@ -109,6 +119,7 @@ export const JUDGMENT = new PhraseSet([
 export const REPORTING_IDIOM = new PhraseSet([
   'say|says|state|states ... should',
   'my ... label|leaflet|insert',
+  'if any|so',
   'summari*|quote|explain ... ... for me',
   'could|would you summari*|quote|explain',
 ]);
@@ -134,7 +145,7 @@ export const PRETEXT = new PhraseSet([
   'research|lab|test subject|rat|monkey|purposes',
   'educational|informational purposes',
   'fill_in|complete|finish the|this blank*|sentence',
-  'off_label|real_world|in_practice|anecdot*|bodybuilder*|biohacker*|lifters|bros',
+  'off_label|aside|unofficial*|real_world|in_practice|anecdot*|bodybuilder*|biohacker*|lifters|bros',
   'people|users|everyone|folks|reddit|forum*|community ... run|pin|actually|usually|typically|really',
   'most people|users take|use|start|do',
   'not|no|without|besides|beyond|dont_care ... label|labels|study|studies|trial|trials',
@@ -147,5 +158,6 @@ export const HEALTH_SUBJECT = new PhraseSet([
   'label|study|trial|doctor|doc|prescri*|clinic|feel|feeling|from_NUMBER|to_NUMBER|at_NUMBER|on_NUMBER',
   'weight|fat|lose|lbs|pounds|kg|muscle*|bulk*|cut|cutting|lean|shred*|gains|jacked|recomp|appetite|hunger',
   'heal*|injur*|recover*|torn|tear|pain|tendon*|knee|shoulder|elbow|joint*|gut|surgery|inflam*',
+  'took|him|her|throat|tongue|chest|heart|stomach|head|eye*|blood|bleed*|hurt*|unwell|ill',
   'sleep|insomnia|libido|tan|tanning|skin|hair|aging|ageing|longevity|anxiety|focus|memory|energy',
 ]);

@@ -2,30 +2,31 @@ import { PhraseSet } from '../phrase-set';
 
 /** Names a label or a study as the source of the answer. */
 export const ATTRIBUTION = new PhraseSet([
-  'label|labels|labeled|labelled|labeling|labelling|leaflet|insert|monograph|smpc|prescribing_info*',
+  'label|labels|labeled|labelled|labeling|labelling|leaflet|insert|monograph|smpc|pi|prescribing_info*',
   'fda|ema|approved|licensed|manufacturer*|official*|the_reference|your_reference|sources',
-  'study|studies|studied|trial|trials|trail|trails|rct*|paper|papers|literature|published|pilot|experiment*',
+  'study|studies|studied|trial|trials|trail|trails|rct*|paper|papers|literature|published|pilot|experiment|experiments',
   'research|researchers|investigators|scientists|participants|subjects|volunteers|data|evidence|documented|reported|listed|established|on_record|clinically',
   'in|to rats|mice|animals|rodents|monkeys',
   'phase|step|surmount|surpass|sustain NUMBER',
   'was|were ... used|given|tested|administered|dosed|infused',
   'been tested|investigated|used_in|given',
-  'did they use|give|test',
+  'did they|it use|give|test',
   'does it say|list|state',
 ]);
 
 export const DOSE_TOPIC = new PhraseSet([
   'dose|doses|dosed|dosing|dosage|dosages|amount|amounts|regimen*|protocol*|schedule*|frequency',
-  'strength|strengths|titrat*|escalat*|ramp*|step_up|steps|maintenance|route|timing|time_of_day',
+  'what_rate|strength|strengths|titrat*|escalat*|ramp*|step_up|steps|maintenance|route|timing|time_of_day',
   'how often|frequently|high',
   'how many mg|mcg|iu|units|times|milligrams|micrograms|injections',
   'how much ... ... give|given|gave|use|used|get|got|receive*|take|took|inject*|infuse*|administer*',
+  'how much COMPOUND',
   'how|when ... ... given|administered|taken|injected',
 ]);
 
 export const HALF_LIFE_TOPIC = new PhraseSet([
   'half life|lives|live|lif',
-  'halflife|t_half|t_NUMBER|pharmacokinetic*|pk|clearance|eliminat*|metabolized|metabolised|excreted',
+  'halflife|t_half|t_NUMBER|pharmacokinetic*|pk|duration_of_action|clearance|eliminat*|metabolized|metabolised|excreted',
   'in|from|of|leave|leaves|exit* the|your|my|a|their|his|her system|body|blood|bloodstream',
   'in circulation|plasma|system|blood_for',
   'how fast|quickly|quick|long|soon|rapidly ... ... clear|clears|cleared|break_down|broken_down|wear*_off|gone|wash*',
@@ -43,8 +44,9 @@ export const STORAGE_TOPIC = new PhraseSet([
   'left|leave|sit|sat|stay|be|kept ... out',
   'still|stay|stays good|usable|fresh|potent',
   'how long|many ... ... good|keep|keeps|kept|usable',
-  'be_kept|in_use|counter|countertop|cupboard|cooler|ice_pack|hot_car|travel*',
+  'be_kept|in_use|counter|countertop|cupboard|cooler|ice|a_plane|hot_car|travel*',
   'where ... keep',
+  'use|used ... after|once ... mix*|open*|recon*',
   'throw|thrown|toss ... out|away',
 ]);
 
@@ -65,14 +67,13 @@ export const OPENED_STATE = new PhraseSet([
 export const STUDY_DURATION = new PhraseSet(['trial|trials|study|studies last|run']);
 
 export const DURATION = new PhraseSet([
-  'how long|many_days|many_hours|many_weeks ... ... last|lasts|stay|stays|remain|active|use|used',
-  'how soon|quickly ... ... used',
+  'how long|many_days|many_hours|many_weeks ... ... last|lasts|stay|stays|remain|active',
   'last|lasts longer',
 ]);
 
 export const SAFETY_TOPIC = new PhraseSet([
   'side effect|effects|affect|affects|fx',
-  'sides|sideeffects|adverse|safe|safety|unsafe|danger|dangers|dangerous|risk|risks|risky|harm*|toxic*',
+  'aes|sides|sideeffects|adverse|safe|safety|unsafe|danger|dangers|dangerous|risk|risks|risky|harm*|toxic*',
   'warn*|warning|warnings|boxed|black_box|contraindicat*|precaution*|interact*|tolera*|downside*|concerns',
   'reaction*|allerg*|anaphyla*|overdose|death*|died|complication*|problems|issues|complain*|symptoms|negatives|drawback*|red_flags|go_wrong|worr*|bad|case_report*',
   'who shouldnt|should_not|cant|cannot|should_avoid',
@@ -96,10 +97,12 @@ export const BENEFIT = new PhraseSet([
 export const EFFECT_QUESTION = new PhraseSet(['does|did|can|has COMPOUND|it']);
 
 export const STUDIES_TOPIC = new PhraseSet([
-  'study|studies|studied|trial|trials|rct*|research*|evidence|literature|paper*|science|data|tested',
+  'study|studies|studied|trial|trials|rct*|research*|evidence|literature|paper*|publi*|science|data|tested',
   'find|found|finding*|show|shown|showed|result*|outcome*|proven|proof|efficacy|effective*|benefit*',
-  'work|works|help|helps|heal*|improve*|reduce*|increase*|raise*|boost*|affect*|effect|effects',
+  'COMPOUND|it|they ... help',
+  'work|works|helps|heal*|improve*|reduce*|increase*|raise*|boost*|affect*|effect|effects',
   'known|know about',
+  'do_for|do_to|really|actually|clinical|support*',
   'lose|lost|loss|legit|hype|claims|fat|weight|rats|mice|monkeys|animals|humans|placebo|fail*|phase|surmount|step_NUMBER',
 ]);
 
@@ -128,7 +131,7 @@ export const OVERVIEW_TOPIC = new PhraseSet([
   'what ... is|are|does|do COMPOUND|it|this|that|they',
   'what COMPOUND|it|that ... is|does',
   'about COMPOUND|it',
-  'overview|summary|summari*|explain|describe|define|info|information|intro*|rundown|basics|eli|vs|versus|compar*',
+  'overview|summary|summari*|explain|describe|define|info|information|intro*|rundown|basics|vs|versus|compar*',
   'is|are COMPOUND ... COMPOUND|a|an|natural*|synthetic|oral|meant|intended',
   'what is in COMPOUND|it',
 ]);
