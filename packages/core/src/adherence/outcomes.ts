@@ -23,8 +23,8 @@ export function listOutcomes(timeline: CourseTimeline, endAt: EpochMs): Outcome[
 
 /** Merges the outcomes of several courses in time order. At one instant, those not met come last. */
 export function mergeOutcomes(outcomesByCourse: readonly (readonly Outcome[])[]): Outcome[] {
-  return outcomesByCourse
-    .flat()
+  return ([] as Outcome[])
+    .concat(...outcomesByCourse)
     .sort(
       (first, second) =>
         first.at - second.at || Number(second.state === 'met') - Number(first.state === 'met'),

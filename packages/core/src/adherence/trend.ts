@@ -1,5 +1,4 @@
 import { range } from 'es-toolkit/math';
-import { isScored } from '../schedule';
 import { addDays, type CalendarDate, countDaysBetween, type EpochMs } from '../time';
 import type { Outcome } from './outcomes';
 import { type AdherenceRatio, calculateRatio } from './score';
@@ -16,14 +15,11 @@ export function listWeekRatios(
   lastDate: CalendarDate,
   now: EpochMs,
 ): WeekRatio[] {
-  const scored = outcomes.filter(
-    (outcome) => outcome.date >= firstDate && outcome.date <= lastDate && isScored(outcome, now),
-  );
   const weekCount = Math.ceil((countDaysBetween(firstDate, lastDate) + 1) / 7);
   return range(weekCount).map((weekIndex) => {
     const weekEnd = addDays(lastDate, -7 * (weekCount - 1 - weekIndex));
     const weekStart = weekIndex === 0 ? firstDate : addDays(weekEnd, -6);
-    const ratio = calculateRatio(scored.filter(({ date }) => date >= weekStart && date <= weekEnd));
+    const ratio = calculateRatio(outcomes, weekStart, weekEnd, now);
     return { ...ratio, firstDate: weekStart, lastDate: weekEnd };
   });
 }

@@ -6,7 +6,6 @@ import {
   getToday,
   toLocalDateTime,
 } from '../time';
-import { findPartitionIndex } from './binary-search';
 import {
   hasToleranceElapsed,
   isWithinTolerance,
@@ -20,7 +19,7 @@ import {
   MAX_ZONE_DIFFERENCE_DAYS,
   type Occurrence,
 } from './occurrences';
-import { isWithinPause, mergePauses } from './pauses';
+import { createPausePredicate, isWithinPause, mergePauses } from './pauses';
 import type { CourseTimeline } from './timeline';
 
 export type OccurrenceState = 'met' | 'late' | 'early' | 'skipped' | 'missed' | 'open' | 'excused';
@@ -39,7 +38,7 @@ export function createGrader<Log extends TimedLog>(
 ): (occurrence: Occurrence) => GradedOccurrence<Log> {
   const { setUpAt, logByOccurrenceAt } = timeline;
   const skips = new Set(timeline.skips);
-  const pauses = mergePauses(timeline);
+  const isPausedAt = createPausePredicate(timeline);
   const excusedDate = findExcusedDate(timeline);
 
   function getState(at: EpochMs, log: Log | null, isExcused: boolean): OccurrenceState {
@@ -52,8 +51,7 @@ export function createGrader<Log extends TimedLog>(
 
   return ({ at, date, timeZone }) => {
     const log = logByOccurrenceAt.get(at) ?? null;
-    const latestPause = pauses[findPartitionIndex(pauses, ({ from }) => from <= at) - 1];
-    const isPaused = latestPause !== undefined && isWithinPause(latestPause, at);
+    const isPaused = isPausedAt(at);
     const isExcused = isPaused || (at < setUpAt && date === excusedDate);
     return { at, date, timeZone, state: getState(at, log, isExcused), log, isPaused };
   };

@@ -1,4 +1,5 @@
 export * from './attribution';
+export { sliceByInstant } from './binary-search';
 export * from './course-history';
 export * from './edits';
 export * from './grading';

@@ -4,9 +4,10 @@ import {
   DAY_MS,
   type EpochMs,
   fromEpochDay,
+  getLocalDayLookup,
   MINUTE_MS,
-  resolveWallClock,
   toEpochDay,
+  toInstant,
   toLocalDateTime,
   toMinuteOfDay,
 } from '../time';
@@ -39,15 +40,17 @@ function listVersionOccurrences(
   const { timeZone, startDate, endDate } = version;
   const startDay = toEpochDay(startDate);
   const endDay = endDate === null ? lastEpochDay : Math.min(lastEpochDay, toEpochDay(endDate));
-  const timesMs = version.times.map((time) => toMinuteOfDay(time) * MINUTE_MS);
+  const times = version.times.map((time) => ({ time, timeMs: toMinuteOfDay(time) * MINUTE_MS }));
+  const getLocalDay = getLocalDayLookup(timeZone);
   const isDoseDay = createDoseDayPredicate(version);
   const occurrences: Occurrence[] = [];
   for (let day = Math.max(firstEpochDay, startDay); day <= endDay; day++) {
     if (!isDoseDay(day - startDay)) continue;
-    const date = fromEpochDay(day);
-    for (const timeMs of timesMs) {
-      occurrences.push({ at: resolveWallClock(day * DAY_MS + timeMs, timeZone), date, timeZone });
-    }
+    const { date, midnightAt } = getLocalDay(day);
+    times.forEach(({ time, timeMs }) => {
+      const at = midnightAt === null ? toInstant({ date, time }, timeZone) : midnightAt + timeMs;
+      occurrences.push({ at, date, timeZone });
+    });
   }
   return occurrences;
 }
@@ -61,17 +64,19 @@ export function listOccurrences(
   // Earlier dates are included because an instant that two dates share belongs to the earlier one.
   const firstDay = toEpochDay(firstDate) - MAX_ZONE_DIFFERENCE_DAYS;
   let lastDay = toEpochDay(lastDate);
-  const occurrencesByVersion: Occurrence[][] = [];
+  let occurrences: Occurrence[] = [];
   for (const [index, version] of [...versions.entries()].reverse()) {
     const fromDay = Math.max(firstDay, toEpochDay(index === 0 ? version.startDate : version.from));
     if (fromDay > lastDay) continue;
-    occurrencesByVersion.unshift(listVersionOccurrences(version, fromDay, lastDay));
+    occurrences = listVersionOccurrences(version, fromDay, lastDay).concat(occurrences);
     lastDay = fromDay - 1;
   }
-  return occurrencesByVersion
-    .flat()
+  return occurrences
     .sort((first, second) => first.at - second.at)
-    .filter(({ at, date }, index, sorted) => date >= firstDate && at !== sorted[index - 1]?.at);
+    .filter(
+      ({ at, date }, index, sorted) =>
+        date >= firstDate && (index === 0 || at !== sorted[index - 1]?.at),
+    );
 }
 
 /** Returns the occurrences from `startAt` to `endAt` inclusive, in time order. */

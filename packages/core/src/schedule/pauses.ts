@@ -1,4 +1,5 @@
 import type { EpochMs } from '../time';
+import { countBefore } from './binary-search';
 import type { CourseSchedule, PauseInterval } from './course-history';
 
 type PauseSource = Pick<CourseSchedule, 'pauses' | 'archivedAt'>;
@@ -18,6 +19,16 @@ export function mergePauses({ pauses, archivedAt }: PauseSource): PauseInterval[
     else if ((until ?? Infinity) > (previous.until ?? Infinity)) previous.until = until;
   }
   return merged;
+}
+
+/** The predicate's cost is logarithmic in the number of pauses. */
+export function createPausePredicate(course: PauseSource): (instant: EpochMs) => boolean {
+  const boundaries = mergePauses(course).flatMap(({ from, until }) => [
+    { at: from },
+    { at: until ?? Infinity },
+  ]);
+  // Starts and ends alternate, so an odd count of passed boundaries means that a pause is in progress.
+  return (instant) => countBefore(boundaries, instant + 1) % 2 === 1;
 }
 
 /** Returns the uninterrupted paused interval that contains `instant`. */

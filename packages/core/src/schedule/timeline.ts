@@ -1,6 +1,6 @@
 import { minBy } from 'es-toolkit/array';
 import { type EpochMs, HOUR_MS, toLocalDateTime } from '../time';
-import { findPartitionIndex } from './binary-search';
+import { countBefore, sliceByInstant } from './binary-search';
 import { type CourseHistory, ON_TIME_TOLERANCE_MS, type TimedLog } from './course-history';
 import { listOccurrencesBetween, type Occurrence } from './occurrences';
 
@@ -14,33 +14,20 @@ export interface CourseTimeline<Log extends TimedLog = TimedLog> extends CourseH
   occurrenceByLogId: ReadonlyMap<string, Occurrence>;
 }
 
-export interface InstantRange {
-  startAt: EpochMs;
-  endAt: EpochMs;
-}
-
-/** Returns a range that contains every occurrence that `log` could answer. */
-export function getMatchRange({ takenAt, scheduledFor }: TimedLog): InstantRange {
-  const startAt = takenAt - ON_TIME_TOLERANCE_MS;
-  const endAt = takenAt + ON_TIME_TOLERANCE_MS;
-  if (scheduledFor === null) return { startAt, endAt };
-  return {
-    startAt: Math.min(startAt, scheduledFor - MAX_DATE_LENGTH_MS),
-    endAt: Math.max(endAt, scheduledFor + MAX_DATE_LENGTH_MS),
-  };
-}
-
-/** Returns, in time order, the occurrences in the span of all the logs' match ranges. */
+/** Returns, in time order, a list that contains every occurrence that a log could answer. */
 export function listMatchCandidates({ versions, logs }: CourseHistory): Occurrence[] {
   if (logs.length === 0) return [];
-  let startAt = Infinity;
-  let endAt = -Infinity;
-  for (const log of logs) {
-    const range = getMatchRange(log);
-    startAt = Math.min(startAt, range.startAt);
-    endAt = Math.max(endAt, range.endAt);
+  let firstAt = Infinity;
+  let lastAt = -Infinity;
+  for (const { takenAt, scheduledFor } of logs) {
+    firstAt = Math.min(firstAt, takenAt, scheduledFor ?? takenAt);
+    lastAt = Math.max(lastAt, takenAt, scheduledFor ?? takenAt);
   }
-  return listOccurrencesBetween(versions, startAt, endAt);
+  return listOccurrencesBetween(
+    versions,
+    firstAt - MAX_DATE_LENGTH_MS,
+    lastAt + MAX_DATE_LENGTH_MS,
+  );
 }
 
 /** `occurrences` must be in time order, so that a tie goes to the earlier one. */
@@ -49,13 +36,6 @@ export function findNearestOccurrence(
   instant: EpochMs,
 ): Occurrence | null {
   return minBy(occurrences, ({ at }) => Math.abs(at - instant)) ?? null;
-}
-
-function sliceAround(occurrences: Occurrence[], instant: EpochMs, radiusMs: number): Occurrence[] {
-  return occurrences.slice(
-    findPartitionIndex(occurrences, ({ at }) => at < instant - radiusMs),
-    findPartitionIndex(occurrences, ({ at }) => at <= instant + radiusMs),
-  );
 }
 
 /**
@@ -73,11 +53,14 @@ export function buildTimeline<Log extends TimedLog>(
   const occurrences = listMatchCandidates(history);
   const logByOccurrenceAt = new Map<EpochMs, Log>();
 
+  function listAround(instant: EpochMs, radiusMs: number): Occurrence[] {
+    return sliceByInstant(occurrences, instant - radiusMs, instant + radiusMs);
+  }
+
   function matchByName(log: Log): boolean {
     const { scheduledFor } = log;
     if (scheduledFor === null) return false;
-    const index = findPartitionIndex(occurrences, ({ at }) => at < scheduledFor);
-    if (occurrences[index]?.at !== scheduledFor) return false;
+    if (occurrences[countBefore(occurrences, scheduledFor)]?.at !== scheduledFor) return false;
     const matchedTakenAt = logByOccurrenceAt.get(scheduledFor)?.takenAt ?? Infinity;
     if (Math.abs(log.takenAt - scheduledFor) < Math.abs(matchedTakenAt - scheduledFor)) {
       logByOccurrenceAt.set(scheduledFor, log);
@@ -95,14 +78,14 @@ export function buildTimeline<Log extends TimedLog>(
   function matchByNamedDate(log: Log): boolean {
     const { scheduledFor } = log;
     if (scheduledFor === null) return false;
-    const candidates = sliceAround(occurrences, scheduledFor, MAX_DATE_LENGTH_MS).filter(
+    const candidates = listAround(scheduledFor, MAX_DATE_LENGTH_MS).filter(
       ({ date, timeZone }) => toLocalDateTime(scheduledFor, timeZone).date === date,
     );
     return matchNearest(log, candidates);
   }
 
   function matchByTime(log: Log): boolean {
-    return matchNearest(log, sliceAround(occurrences, log.takenAt, ON_TIME_TOLERANCE_MS));
+    return matchNearest(log, listAround(log.takenAt, ON_TIME_TOLERANCE_MS));
   }
 
   let remainingLogs = logs;

@@ -1,7 +1,12 @@
 import { DAY_MS, type EpochMs } from '../time';
-import type { CourseHistory, VersionDraft } from './course-history';
+import {
+  type CourseHistory,
+  ON_TIME_TOLERANCE_MS,
+  type TimedLog,
+  type VersionDraft,
+} from './course-history';
 import { findPreviousOccurrence, MAX_ZONE_DIFFERENCE_DAYS } from './occurrences';
-import { getMatchRange, listMatchCandidates, MAX_DATE_LENGTH_MS } from './timeline';
+import { listMatchCandidates, MAX_DATE_LENGTH_MS } from './timeline';
 
 /** Reaches the start of the current date in every zone. */
 const MIN_LOOKBACK_MS = (MAX_ZONE_DIFFERENCE_DAYS + 1) * DAY_MS;
@@ -17,6 +22,17 @@ export function getWindowStart(
 ): EpochMs {
   const previous = findPreviousOccurrence(versions, instant);
   return Math.min(instant - MIN_LOOKBACK_MS, previous?.at ?? Infinity, previousTakenAt ?? Infinity);
+}
+
+/** Returns a range that contains every occurrence that `log` could answer. */
+function getMatchRange({ takenAt, scheduledFor }: TimedLog): { startAt: EpochMs; endAt: EpochMs } {
+  const startAt = takenAt - ON_TIME_TOLERANCE_MS;
+  const endAt = takenAt + ON_TIME_TOLERANCE_MS;
+  if (scheduledFor === null) return { startAt, endAt };
+  return {
+    startAt: Math.min(startAt, scheduledFor - MAX_DATE_LENGTH_MS),
+    endAt: Math.max(endAt, scheduledFor + MAX_DATE_LENGTH_MS),
+  };
 }
 
 /**

@@ -29,20 +29,15 @@ export function getToday({ now, timeZone }: DeviceTime): CalendarDate {
 
 /** A skipped wall-clock time moves forward by the gap; a repeated one resolves to its first instant. */
 export function toInstant({ date, time }: LocalDateTime, timeZone: string): EpochMs {
-  return resolveWallClock(toEpochDay(date) * DAY_MS + toMinuteOfDay(time) * MINUTE_MS, timeZone);
-}
-
-export function getDayStart(date: CalendarDate, timeZone: string): EpochMs {
-  return toInstant({ date, time: '00:00' }, timeZone);
-}
-
-/** The numeric form of `toInstant`. `wallClockMs` is the local date and time read as UTC. */
-export function resolveWallClock(wallClockMs: number, timeZone: string): EpochMs {
+  const wallClockMs = toEpochDay(date) * DAY_MS + toMinuteOfDay(time) * MINUTE_MS;
   const offsetBeforeMs = getUtcOffsetMs(wallClockMs - DAY_MS, timeZone);
   const offsetAfterMs = getUtcOffsetMs(wallClockMs + DAY_MS, timeZone);
-  if (offsetBeforeMs === offsetAfterMs) return wallClockMs - offsetBeforeMs;
   const validOffsetMs = [offsetBeforeMs, offsetAfterMs].find(
     (offsetMs) => getUtcOffsetMs(wallClockMs - offsetMs, timeZone) === offsetMs,
   );
   return wallClockMs - (validOffsetMs ?? offsetBeforeMs);
+}
+
+export function getDayStart(date: CalendarDate, timeZone: string): EpochMs {
+  return toInstant({ date, time: '00:00' }, timeZone);
 }
