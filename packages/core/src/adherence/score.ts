@@ -1,7 +1,14 @@
 import { clamp } from 'es-toolkit/math';
 import { MAX_RECORD_DATE } from '../records';
 import { isScored, sliceByInstant } from '../schedule';
-import { addDays, type CalendarDate, DAY_MS, type DeviceTime, type EpochMs, getToday } from '../time';
+import {
+  addDays,
+  type CalendarDate,
+  DAY_MS,
+  type DeviceTime,
+  type EpochMs,
+  getToday,
+} from '../time';
 import type { Outcome } from './outcomes';
 
 export interface AdherenceRatio {

@@ -115,6 +115,14 @@ describe('readCourseWindow', () => {
     expect(window.logByOccurrenceAt.get(lastTakenAt + 6 * HOUR_MS).takenAt).toBe(lastTakenAt);
   });
 
+  test('includes the latest log after weeks of missed doses', async () => {
+    const { database } = await createTestDatabase();
+    const takenAt = Date.parse(DEFAULT_NOW);
+    const history = { versions: [buildCourse().schedule], logs: [{ takenAt }] };
+    const { window } = await storeAndRead(database, history, takenAt + 20 * DAY_MS);
+    expect(window.logs).toMatchObject([{ takenAt }]);
+  });
+
   test('reads only the last week of a year of logs', async () => {
     const { database } = await createTestDatabase();
     const versions = [buildCourse().schedule];

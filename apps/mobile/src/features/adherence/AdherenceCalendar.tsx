@@ -15,13 +15,13 @@ import type { GradedCourse } from '../../data/courses/use-graded-courses';
 import { useCurrentTime } from '../../data/current-time';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
-import { Icon } from '../../ui/Icon';
 import { openPaywall } from '../../ui/layout/navigation';
 import { MonthGrid } from '../../ui/MonthGrid';
 import { Text } from '../../ui/Text';
 import { CalendarDay } from './CalendarDay';
 import { listCourseDoses } from './course-doses';
 import { DAY_STYLES } from './day-styles';
+import { DayMark } from './DayMark';
 
 const FUTURE_MONTH_COUNT = 12;
 
@@ -36,7 +36,7 @@ function Legend({ summaries }: { summaries: DaySummary[] }): ReactElement {
     >
       {entries.map(([status, { label, icon, color }]) => (
         <View key={status} className="flex-row items-center gap-1">
-          <Icon icon={icon} color={color} size={14} />
+          <DayMark icon={icon} color={color} countsText="1/2" />
           <Text variant="caption" color="muted">
             {label}
           </Text>

@@ -87,8 +87,8 @@ export function AdherenceReport({ courses, onScrollRequest }: AdherenceReportPro
         lastDate={getEarlierDate(getMonthEnd(selectedDate), today)}
       />
       <Text variant="caption" color="muted">
-        A dose is on time when it is taken within 6 hours of its scheduled time; late, early,
-        skipped and missed doses are not, and rest days and pauses are not counted.
+        Adherence is the share of scheduled doses taken within 6 hours of their time, leaving out
+        pauses and doses that are still due.
       </Text>
       {firstDate < firstVisibleDate && <HistoryLimitNotice />}
     </>

@@ -4,9 +4,9 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { formatDate } from '../../ui/format/dates';
-import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { DAY_STYLES } from './day-styles';
+import { DayMark } from './DayMark';
 
 const LOCKED_STYLE = { ...DAY_STYLES.rest, label: 'Premium', icon: Lock };
 
@@ -29,8 +29,9 @@ export function CalendarDay({
   const { label, icon, backgroundClass, color } = summary
     ? DAY_STYLES[summary.status]
     : LOCKED_STYLE;
-  const isPartial = summary !== null && summary.metCount > 0 && summary.status !== 'met';
-  const countsText = isPartial ? `, ${summary.metCount} of ${summary.expectedCount}` : '';
+  const { metCount = 0, expectedCount = 0 } = summary ?? {};
+  const isPartial = metCount > 0 && metCount < expectedCount;
+  const countsText = isPartial ? `, ${metCount} of ${expectedCount}` : '';
   return (
     <Pressable
       role="radio"
@@ -39,9 +40,7 @@ export function CalendarDay({
       onPress={() => onPress()}
       className={`rounded-[10px] border-2 active:opacity-60 ${isSelected ? 'border-brand' : 'border-card'}`}
     >
-      <View
-        className={`min-h-11 items-center justify-center gap-0.5 rounded-lg ${backgroundClass}`}
-      >
+      <View className={`min-h-11 items-center justify-center rounded-lg pt-0.5 ${backgroundClass}`}>
         <View className={`rounded-full px-1.5 ${isToday ? 'bg-brand' : 'bg-transparent'}`}>
           <Text
             variant={isToday || isSelected ? 'monoCaptionStrong' : 'monoCaption'}
@@ -51,7 +50,7 @@ export function CalendarDay({
             {Number(date.slice(8))}
           </Text>
         </View>
-        <Icon icon={icon} color={color} size={14} />
+        <DayMark icon={icon} color={color} countsText={`${metCount}/${expectedCount}`} />
       </View>
     </Pressable>
   );

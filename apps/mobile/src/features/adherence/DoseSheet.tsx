@@ -1,26 +1,46 @@
+import { formatDoseUnits } from '@drawline/core/draw';
 import type { GradedOccurrence, TimedLog } from '@drawline/core/schedule';
+import { getSiteLabel } from '@drawline/core/sites';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { combineQueries } from '../../data/combine-queries';
 import { skipOccurrence, unskipOccurrence } from '../../data/courses/course-commands';
 import { useCurrentTime } from '../../data/current-time';
 import { useDatabase } from '../../data/database/hooks';
+import { useDoseLog } from '../../data/dose-logs/hooks';
+import { useCourseVials } from '../../data/vials/hooks';
+import { formatLoggedDose } from '../../parts/dose/dose-log-text';
 import { useDeleteDoseLog } from '../../parts/dose/use-delete-dose-log';
+import { FigureRow } from '../../parts/draw/FigureRow';
 import { Button } from '../../ui/Button';
 import { formatDateTime } from '../../ui/format/dates';
 import { Sheet } from '../../ui/overlays/Sheet';
+import { QueryState } from '../../ui/ScreenStates';
 import { Text } from '../../ui/Text';
 import { useAsyncAction } from '../../ui/use-async-action';
 import type { CourseDose } from './course-doses';
 import { describeScoring, describeZone } from './dose-text';
 import { DoseBadge } from './DoseBadge';
 
-function DetailRow({ label, value }: { label: string; value: string }): ReactElement {
+function LogDetails({ courseId, logId }: { courseId: string; logId: string }): ReactElement {
+  const query = combineQueries({ log: useDoseLog(logId), vials: useCourseVials(courseId) });
   return (
-    <View accessible className="flex-row flex-wrap justify-between gap-x-3">
-      <Text color="muted">{label}</Text>
-      <Text variant="mono">{value}</Text>
-    </View>
+    <QueryState query={query}>
+      {({ log, vials }) => {
+        if (!log) return null;
+        const vial = vials.find(({ id }) => id === log.vialId) ?? null;
+        return (
+          <>
+            <FigureRow
+              label="Dose"
+              value={`${formatLoggedDose({ log, vial })} · ${formatDoseUnits(log)}`}
+            />
+            {log.siteId !== null && <FigureRow label="Site" value={getSiteLabel(log.siteId)} />}
+          </>
+        );
+      }}
+    </QueryState>
   );
 }
 
@@ -104,10 +124,11 @@ export function DoseSheet({ dose, onClose }: DoseSheetProps): ReactElement {
       </View>
       <View className="gap-1.5 border-y border-divider py-3">
         {occurrence && (
-          <DetailRow label="Scheduled" value={formatDateTime(occurrence.at, doseClock)} />
+          <FigureRow label="Scheduled" value={formatDateTime(occurrence.at, doseClock)} />
         )}
-        {log && <DetailRow label="Taken" value={formatDateTime(log.takenAt, doseClock)} />}
-        {zoneText !== null && <DetailRow label="Shown in" value={zoneText} />}
+        {log && <FigureRow label="Taken" value={formatDateTime(log.takenAt, doseClock)} />}
+        {zoneText !== null && <FigureRow label="Shown in" value={zoneText} />}
+        {log && <LogDetails courseId={course.id} logId={log.id} />}
       </View>
       {log && <LogActions log={log} onClose={onClose} />}
       {occurrence && !log && (

@@ -3,7 +3,6 @@ import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import Circle from 'lucide-react-native/icons/circle';
 import Clock from 'lucide-react-native/icons/clock';
-import Contrast from 'lucide-react-native/icons/contrast';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Minus from 'lucide-react-native/icons/minus';
 import Pause from 'lucide-react-native/icons/pause';
@@ -13,10 +12,10 @@ import X from 'lucide-react-native/icons/x';
 import type { ColorName } from '../../ui/theme/tokens';
 import { TONE_STYLES } from '../../ui/theme/tones';
 
-interface DayStyle {
+export interface DayStyle {
   label: string;
-  /** Unique per status, so that no status depends on its color. */
-  icon: LucideIcon;
+  /** Unique per status, so that no status depends on its color. Null shows the counts instead. */
+  icon: LucideIcon | null;
   backgroundClass: string;
   color: ColorName;
 }
@@ -26,7 +25,7 @@ const UNFILLED_STYLE = { backgroundClass: 'bg-card', color: 'muted' } as const;
 /** In the order of the legend. */
 export const DAY_STYLES: Record<DayStatus, DayStyle> = {
   met: { label: 'On time', icon: Check, ...TONE_STYLES.good },
-  'partly-met': { label: 'Partly on time', icon: Contrast, ...TONE_STYLES.caution },
+  'partly-met': { label: 'Partly on time', icon: null, ...TONE_STYLES.caution },
   'off-schedule': { label: 'Late or early', icon: Clock, ...TONE_STYLES.caution },
   missed: { label: 'Missed', icon: X, ...TONE_STYLES.danger },
   skipped: { label: 'Skipped', icon: SkipForward, ...TONE_STYLES.neutral },

@@ -1,5 +1,5 @@
 import { type GradedOccurrence, isWithinTolerance } from '@drawline/core/schedule';
-import type { EpochMs } from '@drawline/core/time';
+import { DAY_MS, type EpochMs } from '@drawline/core/time';
 import { upperFirst } from 'es-toolkit/string';
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
@@ -34,7 +34,8 @@ function getOccurrenceStatus(
     case 'missed':
       return { text: 'missed', tone: 'danger', icon: X };
     case 'open':
-      return { text: 'due', tone: at <= now ? 'brand' : 'neutral' };
+      if (at <= now) return { text: 'due', tone: 'brand' };
+      return { text: at - now < DAY_MS ? 'due' : 'upcoming', tone: 'neutral' };
     case 'excused':
       if (log) return { text: 'taken', tone: 'neutral', icon: Check };
       if (isPaused) return { text: 'paused', tone: 'neutral', icon: Pause };
