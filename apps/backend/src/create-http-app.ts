@@ -1,5 +1,5 @@
 import { MAX_BODY_BYTES } from '@drawline/core/sync';
-import { ConsoleLogger, type DynamicModule } from '@nestjs/common';
+import type { DynamicModule } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
 import { ErrorReplyFilter } from './presentation/error-reply.filter';
@@ -24,8 +24,5 @@ export async function createHttpApp(
     app.enableCors({ origin: settings.CORS_ORIGIN, methods: ['GET', 'POST', 'DELETE'] });
   }
   app.useGlobalFilters(new ErrorReplyFilter(app.getHttpAdapter()));
-  await app.init();
-  // Set after `init`, which would otherwise log every module and route.
-  app.useLogger(new ConsoleLogger({ colors: false }));
   return app;
 }

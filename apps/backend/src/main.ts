@@ -1,5 +1,5 @@
 import 'reflect-metadata';
-import { Logger } from '@nestjs/common';
+import { ConsoleLogger, Logger } from '@nestjs/common';
 import { createAppModule } from './app.module';
 import { createHttpApp } from './create-http-app';
 import { createDatabase } from './infrastructure/database/database';
@@ -22,10 +22,14 @@ runCommand(async () => {
 
   const stopSignal = waitForStopSignal();
   await app.listen(settings.PORT, settings.HOST);
+  // Logging starts here, so that a failed start prints only the line from `runCommand`.
+  app.useLogger(new ConsoleLogger({ colors: false }));
   logger.log(`Listening on ${await app.getUrl()} (pid ${process.pid})`);
 
   await stopSignal;
+  logger.log('Stopping');
+  // Otherwise the connection of a request in flight stays open for 72 s after its reply.
+  app.getHttpServer().keepAliveTimeout = 1;
   await app.close();
   await database.$client.end();
-  logger.log('Stopped');
 });
