@@ -87,7 +87,7 @@ test('a purchase returns to the draw on the syringe that was locked', async ({ a
   await openCalculator(app, EVERYDAY_ENTRY);
   await app.selectOption('0.5 mL, Premium');
   await app.selectOption(/^Lifetime/);
-  await app.pressButton(/^(Get Premium|Buy)/);
+  await app.pressButton('Get Premium');
   await expect(
     page.getByRole('img', { name: 'Draw to 10 units on a 0.5 mL syringe' }),
   ).toBeVisible();

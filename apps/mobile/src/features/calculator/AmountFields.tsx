@@ -1,7 +1,8 @@
 import { AMOUNT_SPECS } from '@drawline/core/amounts';
+import type { DoseUnit } from '@drawline/core/records';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement, useCallback } from 'react';
 import { View } from 'react-native';
 import { DoseInput } from '../../parts/draw/DoseInput';
 import { AmountField } from '../../ui/fields/AmountField';
@@ -9,6 +10,8 @@ import { Field } from '../../ui/fields/Field';
 import { IconButton } from '../../ui/IconButton';
 import type { PlungerControl } from '../../ui/syringe/PlungerDragArea';
 import type { CalculatorInputs, InputsChangeHandler } from './calculator-inputs';
+
+const FIELD_LABELS = { vialMg: 'Vial', waterMl: 'Water', units: 'Draw' };
 
 interface AmountFieldsProps {
   inputs: CalculatorInputs;
@@ -25,64 +28,80 @@ export function AmountFields({
   isMixed,
   onStep,
 }: AmountFieldsProps): ReactElement {
+  const setDoseUnit = useCallback((doseUnit: DoseUnit) => onChange({ doseUnit }), [onChange]);
   return (
     <>
       <View className="flex-row gap-3">
-        <AmountField
-          label="Vial"
-          spec={AMOUNT_SPECS.vialMg}
-          value={inputs.vialMg}
-          onChangeText={(vialMg) => onChange({ vialMg })}
-          readOnly={isMixed}
-          className="flex-1"
-        />
+        <InputField name="vialMg" value={inputs.vialMg} onChange={onChange} readOnly={isMixed} />
         {inputs.mode !== 'water' && (
-          <AmountField
-            label="Water"
-            spec={AMOUNT_SPECS.waterMl}
+          <InputField
+            name="waterMl"
             value={inputs.waterMl}
-            onChangeText={(waterMl) => onChange({ waterMl })}
+            onChange={onChange}
             readOnly={isMixed}
-            className="flex-1"
           />
         )}
       </View>
       {inputs.mode === 'dose' ? (
         <View className="flex-row gap-3">
-          <AmountField
-            label="Draw"
-            spec={AMOUNT_SPECS.units}
-            value={inputs.units}
-            onChangeText={(units) => onChange({ units })}
-            className="flex-1"
-          />
-          <Field label="Move one line" className="flex-1">
-            <View className="flex-row gap-2">
-              <IconButton
-                icon={Minus}
-                accessibilityLabel="One line less"
-                disabled={!onStep}
-                onPress={() => onStep?.(-1)}
-                className="grow bg-brandSoft"
-              />
-              <IconButton
-                icon={Plus}
-                accessibilityLabel="One line more"
-                disabled={!onStep}
-                onPress={() => onStep?.(1)}
-                className="grow bg-brandSoft"
-              />
-            </View>
-          </Field>
+          <InputField name="units" value={inputs.units} onChange={onChange} />
+          <StepButtons onStep={onStep} />
         </View>
       ) : (
         <DoseInput
           value={inputs.dose}
           onChangeText={(dose) => onChange({ dose })}
           unit={inputs.doseUnit}
-          onUnitChange={(doseUnit) => onChange({ doseUnit })}
+          onUnitChange={setDoseUnit}
         />
       )}
     </>
+  );
+}
+
+interface InputFieldProps {
+  name: keyof typeof FIELD_LABELS;
+  value: string;
+  onChange: InputsChangeHandler;
+  readOnly?: boolean;
+}
+
+const InputField = memo(function InputField({
+  name,
+  value,
+  onChange,
+  readOnly,
+}: InputFieldProps): ReactElement {
+  return (
+    <AmountField
+      label={FIELD_LABELS[name]}
+      spec={AMOUNT_SPECS[name]}
+      value={value}
+      onChangeText={(text) => onChange({ [name]: text })}
+      readOnly={readOnly}
+      className="flex-1"
+    />
+  );
+});
+
+function StepButtons({ onStep }: Pick<AmountFieldsProps, 'onStep'>): ReactElement {
+  const sharedProps = { disabled: !onStep, className: 'grow bg-brandSoft' };
+  return (
+    <Field label="Move one line" className="flex-1">
+      <View className="flex-row gap-2">
+        <IconButton
+          icon={Minus}
+          accessibilityLabel="One line less"
+          onPress={() => onStep?.(-1)}
+          {...sharedProps}
+        />
+        <IconButton
+          icon={Plus}
+          accessibilityLabel="One line more"
+          onPress={() => onStep?.(1)}
+          {...sharedProps}
+        />
+      </View>
+    </Field>
   );
 }

@@ -1,6 +1,6 @@
 import { getDoseSpec } from '@drawline/core/amounts';
 import type { DoseUnit } from '@drawline/core/records';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AmountField, type AmountFieldProps } from '../../ui/fields/AmountField';
 import { Field } from '../../ui/fields/Field';
@@ -27,14 +27,23 @@ export function DoseInput({
   return (
     <View className="flex-row gap-3">
       <AmountField label={label} spec={getDoseSpec(unit)} className="flex-1" {...fieldProps} />
-      <Field label="Dose in" className="flex-1">
-        <SegmentedControl
-          accessibilityLabel="Dose unit"
-          options={UNIT_OPTIONS}
-          value={unit}
-          onChange={onUnitChange}
-        />
-      </Field>
+      <UnitSwitch unit={unit} onUnitChange={onUnitChange} />
     </View>
   );
 }
+
+const UnitSwitch = memo(function UnitSwitch({
+  unit,
+  onUnitChange,
+}: Pick<DoseInputProps, 'unit' | 'onUnitChange'>): ReactElement {
+  return (
+    <Field label="Dose in" className="flex-1">
+      <SegmentedControl
+        accessibilityLabel="Dose unit"
+        options={UNIT_OPTIONS}
+        value={unit}
+        onChange={onUnitChange}
+      />
+    </Field>
+  );
+});

@@ -1,6 +1,6 @@
 import { SYRINGES } from '@drawline/core/draw';
 import type { SyringeMl } from '@drawline/core/records';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Field } from '../../ui/fields/Field';
 import { SegmentedControl } from '../../ui/fields/SegmentedControl';
 
@@ -12,7 +12,7 @@ interface SyringePickerProps {
   hint?: string;
 }
 
-export function SyringePicker({
+export const SyringePicker = memo(function SyringePicker({
   value,
   onChange,
   isLocked,
@@ -33,4 +33,4 @@ export function SyringePicker({
       />
     </Field>
   );
-}
+});

@@ -16,7 +16,7 @@ export function MeasuredView({ height, children }: MeasuredViewProps): ReactElem
   }
 
   return (
-    <View aria-hidden onLayout={handleLayout} style={{ height }}>
+    <View aria-hidden testID="drawing" onLayout={handleLayout} style={{ height }}>
       {width !== null && children(width)}
     </View>
   );
