@@ -11,6 +11,7 @@ import { useDeleteDoseLog } from '../../parts/dose/use-delete-dose-log';
 import { useSaveDose } from '../../parts/dose/use-save-dose';
 import { useServices } from '../../services/services-context';
 import { Button } from '../../ui/Button';
+import { noteSchema } from '../../ui/fields/entry-schemas';
 import { FieldError } from '../../ui/fields/Field';
 import { IconButton } from '../../ui/IconButton';
 import { goBack } from '../../ui/layout/navigation';
@@ -44,7 +45,7 @@ export function DoseForm({
   const { control, formState, handleSubmit, setError } = useForm<DoseFormFields>({
     defaultValues: { ...initialFields, dose: null, countsAs: null },
     mode: 'onChange',
-    resolver: zodResolver(createDoseFormSchema(clock.getNow), undefined, { raw: true }),
+    resolver: zodResolver(createDoseFormSchema(clock), undefined, { raw: true }),
   });
   const [courseId, vialId, takenAt, dose, countsAs] = useWatch({
     control,
@@ -84,7 +85,7 @@ export function DoseForm({
       takenAt: state.takenAt,
       scheduledFor: toScheduledFor(selectedCountsAs, context),
       siteId: fields.siteId,
-      note: fields.note.trim() || null,
+      note: noteSchema.parse(fields.note),
     };
     await saveDose(input, { onSaved: closeForm });
   }

@@ -1,7 +1,7 @@
 import { createAmountSchema, getDoseSpec } from '@drawline/core/amounts';
-import { MAX_NOTE_LENGTH } from '@drawline/core/records';
-import type { EpochMs } from '@drawline/core/time';
 import { z } from 'zod';
+import type { Clock } from '../../services/clock';
+import { createPastInstantSchema, noteSchema } from '../../ui/fields/entry-schemas';
 
 const doseFormSchema = z.object({
   courseId: z.string(),
@@ -19,14 +19,11 @@ const doseFormSchema = z.object({
   /** Null selects the default for `takenAt`. */
   countsAs: z.union([z.number(), z.literal('extra')]).nullable(),
   siteId: z.string().nullable(),
-  note: z.string().max(MAX_NOTE_LENGTH, `Use at most ${MAX_NOTE_LENGTH} characters.`),
+  note: noteSchema,
 });
 
 export type DoseFormFields = z.input<typeof doseFormSchema>;
 
-export function createDoseFormSchema(getNow: () => EpochMs): typeof doseFormSchema {
-  return doseFormSchema.refine(({ takenAt }) => takenAt === null || takenAt <= getNow(), {
-    path: ['takenAt'],
-    message: 'This time is in the future. Choose now or earlier.',
-  });
+export function createDoseFormSchema(clock: Clock): typeof doseFormSchema {
+  return doseFormSchema.extend({ takenAt: createPastInstantSchema(clock).nullable() });
 }

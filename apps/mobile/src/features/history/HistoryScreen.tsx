@@ -18,7 +18,10 @@ import { HistoryRow } from './HistoryRow';
 
 export function HistoryScreen(): ReactElement {
   const { timeZone, today } = useCurrentTime();
-  const { query, loadNextPage } = usePagedEntries(['doseLog', 'vial'], readDoseHistory);
+  const { query, hasHiddenEntries, loadNextPage } = usePagedEntries(
+    ['doseLog', 'vial'],
+    readDoseHistory,
+  );
   const entries = query.isError ? [] : (query.data ?? []);
 
   function renderItem({ item, index }: ListRenderItemInfo<DoseLogEntry>): ReactElement {
@@ -64,7 +67,7 @@ export function HistoryScreen(): ReactElement {
           </QueryState>
         }
         ListFooterComponent={
-          <View className="px-4 pb-10 pt-3">{query.isSuccess && <HistoryLimitNotice />}</View>
+          <View className="px-4 pb-10 pt-3">{hasHiddenEntries && <HistoryLimitNotice />}</View>
         }
       />
     </Screen>
