@@ -1,6 +1,7 @@
-import { type ReactElement, type ReactNode, useEffect, useId } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useId, useState } from 'react';
 import { BackHandler, Platform, ScrollView, View } from 'react-native';
 import { Button } from '../Button';
+import { DOUBLE_TAP_INTERVAL_MS } from '../theme/tokens';
 import { Text } from '../Text';
 import { closeDialog, type DialogRequest, useDialogStore } from './dialog-store';
 
@@ -33,6 +34,13 @@ export function DialogLayer({ children }: { children: ReactNode }): ReactElement
 }
 
 function Dialog({ request }: { request: DialogRequest }): ReactElement {
+  // The second tap of a double tap must not answer the dialog that the first tap opened.
+  const [interactiveRequest, setInteractiveRequest] = useState<DialogRequest | null>(null);
+  useEffect(() => {
+    const timer = setTimeout(() => setInteractiveRequest(request), DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timer);
+  }, [request]);
+
   useEffect(() => {
     if (Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -49,6 +57,7 @@ function Dialog({ request }: { request: DialogRequest }): ReactElement {
         aria-modal
         aria-label={request.title}
         className="max-h-full w-full max-w-sm rounded-2xl bg-card"
+        style={{ pointerEvents: interactiveRequest === request ? 'auto' : 'none' }}
       >
         <ScrollView contentContainerClassName="gap-2 p-5" alwaysBounceVertical={false}>
           <Text role="heading" aria-level={2} variant="heading">

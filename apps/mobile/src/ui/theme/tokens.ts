@@ -83,4 +83,5 @@ export const FONT_FAMILIES = {
 };
 
 export const MOTION_DURATION_MS = 180;
+export const DOUBLE_TAP_INTERVAL_MS = 400;
 export const MAX_CONTENT_WIDTH = 480;
