@@ -17,6 +17,8 @@ export default {
   theme: {
     colors: {
       transparent: 'transparent',
+      // Tailwind's base styles take the placeholder color from `gray.400`.
+      gray: { 400: 'var(--muted)' },
       ...Object.fromEntries(Object.keys(PALETTES.light).map((name) => [name, `var(--${name})`])),
     },
     fontFamily: FONT_FAMILIES,

@@ -35,7 +35,7 @@ export function TextField({
           aria-label={unit === undefined ? label : `${label} (${unit})`}
           placeholderTextColor={palette.muted}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
-          className={`min-w-0 flex-1 bg-transparent px-0 py-2.5 text-ink web:outline-none web:placeholder:text-muted ${isNumeric ? 'font-monoStrong text-[18px]' : 'font-sans text-[16px]'} ${inputProps.multiline ? 'max-h-40 min-h-16' : 'min-h-[46px]'}`}
+          className={`min-w-0 flex-1 bg-transparent px-0 py-2.5 text-ink web:outline-none ${isNumeric ? 'font-monoStrong text-[18px]' : 'font-sans text-[16px]'} ${inputProps.multiline ? 'max-h-40 min-h-16' : 'min-h-[46px]'}`}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);
