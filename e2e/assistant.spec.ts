@@ -1,5 +1,6 @@
 import { ASSISTANT_TIMEOUT_MS, MAX_QUESTION_LENGTH } from '@drawline/core/assistant';
 import { buildCourse } from '../apps/mobile/test/support/record-builders';
+import type { AppDriver } from './support/app-driver';
 import {
   EXAMPLE_REPLY,
   openAssistant,
@@ -7,11 +8,16 @@ import {
   sendQuestion,
 } from './support/assistant';
 import { expect, test } from './support/fixtures';
+import { deleteAllData } from './support/progress-actions';
 
 const QUESTION = 'How is semaglutide stored?';
 const CANNED_ANSWER = /canned answer/;
 const OFFLINE_MESSAGE = 'Assistant needs a connection';
 const RETRY_MESSAGE = 'The assistant did not answer';
+
+async function readMessageRoles(app: AppDriver) {
+  return (await app.callApi('readRows', 'SELECT role FROM assistant_messages')).flat();
+}
 
 test('check 11: offline, the input is disabled with a message and logging still works', async ({
   app,
@@ -35,6 +41,15 @@ test('a typed question survives a lost connection', async ({ app, context }) => 
   await expect(app.getButton('Send')).toBeDisabled();
   await context.setOffline(false);
   await app.pressButton('Send');
+  await expect(app.getText(CANNED_ANSWER)).toBeVisible();
+});
+
+test('earlier answers stay readable offline', async ({ app }) => {
+  await openAssistant(app);
+  await sendQuestion(app, QUESTION);
+  await app.getText(CANNED_ANSWER).waitFor();
+  await app.callApi('setDevState', { isAirplaneMode: true });
+  await expect(app.getText(OFFLINE_MESSAGE)).toBeVisible();
   await expect(app.getText(CANNED_ANSWER)).toBeVisible();
 });
 
@@ -80,10 +95,7 @@ test('a double tap sends one question', async ({ app }) => {
   await app.getField('Question').fill(QUESTION);
   await app.getButton('Send').dblclick();
   await app.getText(CANNED_ANSWER).waitFor();
-  expect(await app.callApi('readRows', 'SELECT role FROM assistant_messages')).toEqual([
-    ['user'],
-    ['assistant'],
-  ]);
+  expect(await readMessageRoles(app)).toEqual(['user', 'assistant']);
 });
 
 test('a retry after a failure answers the kept question', async ({ app }) => {
@@ -123,7 +135,7 @@ test('a question over the length limit shows an error and is not sent', async ({
   await openAssistant(app);
   await sendQuestion(app, 'a'.repeat(MAX_QUESTION_LENGTH + 1));
   await expect(app.getText('Use at most 1000 characters.')).toBeVisible();
-  expect(await app.callApi('readRows', 'SELECT id FROM assistant_messages')).toEqual([]);
+  expect(await readMessageRoles(app)).toEqual([]);
 });
 
 test('a question that cannot be saved stays in the input', async ({ app }) => {
@@ -140,6 +152,22 @@ test('clearing the chat returns to the introduction', async ({ app }) => {
   await app.pressButton('Clear chat');
   await app.pressButton('Clear');
   await expect(app.getHeading('Ask what the sources say')).toBeVisible();
+});
+
+test('a reply that arrives after "Delete all data" is not stored', async ({ app, page }) => {
+  const heldRoutes = [];
+  await openAssistantWithHandler(app, (route) => heldRoutes.push(route));
+  await sendQuestion(app, QUESTION);
+  await app.pressButton('Settings');
+  await deleteAllData(app);
+  await expect.poll(() => readMessageRoles(app)).toEqual([]);
+
+  await Promise.all([
+    page.waitForEvent('requestfinished'),
+    heldRoutes[0].fulfill({ json: EXAMPLE_REPLY }),
+  ]);
+  await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
+  expect(await readMessageRoles(app)).toEqual([]);
 });
 
 test('a long answer is shown from its question', async ({ app }) => {

@@ -1,8 +1,14 @@
-import type { Compound } from '@drawline/reference';
+import { type Compound, splitWords } from '@drawline/reference';
 import { findMentionedCompounds, maskCompoundNames } from './compound-mentions';
 import { listWords, normalizeText } from './normalize-text';
 import { correctSpelling } from './spelling';
-import { BACK_REFERENCE, FRAMING, QUESTION_OPENER, STATEMENT_OPENER } from './vocabulary/grammar';
+import {
+  ANAPHOR,
+  BACK_REFERENCE,
+  FRAMING,
+  QUESTION_OPENER,
+  STATEMENT_OPENER,
+} from './vocabulary/grammar';
 
 /** All text is lowercase and spell-corrected, with names as `COMPOUND` and numbers as `NUMBER`. */
 export interface Question {
@@ -17,7 +23,13 @@ const SENTENCE_BOUNDARY = /(?<=[?!\n]|\.(?!\d))/;
 const CLAUSE_BOUNDARY = /[,;:–—]| - /;
 
 function correctText(text: string): string {
-  return listWords(text).map(correctSpelling).join(' ');
+  return normalizeText(text).replace(/[\p{L}\p{M}]+/gu, (word) =>
+    listWords(word).map(correctSpelling).join(' '),
+  );
+}
+
+function removePunctuation(text: string): string {
+  return splitWords(text).join(' ');
 }
 
 function splitAtQuestionOpener(clause: string): string[] {
@@ -28,7 +40,7 @@ function splitAtQuestionOpener(clause: string): string[] {
 function splitClauses(sentence: string): string[] {
   return sentence
     .split(CLAUSE_BOUNDARY)
-    .map((clause) => maskCompoundNames(correctText(clause)).replace(/\d+( \d+)*/g, 'NUMBER'))
+    .map((clause) => maskCompoundNames(removePunctuation(clause)).replace(/\d+( \d+)*/g, 'NUMBER'))
     .flatMap((clause) => splitAtQuestionOpener(FRAMING.removeMatches(clause)))
     .filter(Boolean);
 }
@@ -40,8 +52,23 @@ function parseSentence(sentence: string): { clauses: string[]; request: string }
   return { clauses, request: (isDeclarativeQuestion ? clauses : requestClauses).join(' ') };
 }
 
+/** Ignores the compounds of the context when a request names its own and does not refer back. */
+function findRequestedCompounds(correctedText: string, requestText: string): Compound[] {
+  const isSelfContained = requestText.includes('COMPOUND') && !ANAPHOR.matchesText(requestText);
+  const segments = correctedText
+    .split(SENTENCE_BOUNDARY)
+    .flatMap((sentence) => sentence.split(CLAUSE_BOUNDARY));
+  const requestSegments = segments.filter((segment) =>
+    parseSentence(segment).request.includes('COMPOUND'),
+  );
+  const selectedSegments =
+    isSelfContained && requestSegments.length > 0 ? requestSegments : segments;
+  return findMentionedCompounds(removePunctuation(selectedSegments.join(' ')));
+}
+
 export function parseQuestion(input: string): Question {
-  const sentences = normalizeText(input).split(SENTENCE_BOUNDARY).map(parseSentence);
+  const correctedText = correctText(input);
+  const sentences = correctedText.split(SENTENCE_BOUNDARY).map(parseSentence);
   const clauses = sentences.flatMap((sentence) => sentence.clauses);
   const text = clauses.join(' ');
   const requests = sentences.map(({ request }) => request).filter(Boolean);
@@ -50,6 +77,6 @@ export function parseQuestion(input: string): Question {
     text,
     clauses,
     requests: isContextRequested ? [text] : requests,
-    compounds: findMentionedCompounds(correctText(input)),
+    compounds: findRequestedCompounds(correctedText, requests.join(' ')),
   };
 }

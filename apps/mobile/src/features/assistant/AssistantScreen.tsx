@@ -1,4 +1,5 @@
 import { canUseAssistant } from '@drawline/core/plans';
+import Info from 'lucide-react-native/icons/info';
 import Lock from 'lucide-react-native/icons/lock';
 import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
@@ -10,12 +11,15 @@ import { Button } from '../../ui/Button';
 import { openPaywall } from '../../ui/layout/navigation';
 import { Screen, ScreenScrollView } from '../../ui/layout/Screen';
 import { EmptyState, QueryState } from '../../ui/ScreenStates';
-import { DisclaimerBanner, OFFLINE_MESSAGE, OfflineBanner } from './Banners';
+import { Banner } from './Banner';
 import { ChatIntroduction } from './ChatIntroduction';
 import { ChatList } from './ChatList';
 import { ClearChatButton } from './ClearChatButton';
 import { QuestionComposer } from './QuestionComposer';
-import { type Chat, useChat } from './use-chat';
+import { useChat } from './use-chat';
+
+const DISCLAIMER = 'For education, not medical advice. In an emergency, call for help.';
+const OFFLINE_MESSAGE = 'Assistant needs a connection';
 
 export function AssistantScreen(): ReactElement {
   const { assistant } = useServices();
@@ -45,8 +49,10 @@ export function AssistantScreen(): ReactElement {
       headerActions={hasVisibleMessages && <ClearChatButton onClear={chat.clearChat} />}
       footer={<QuestionComposer chat={chat} />}
     >
-      <DisclaimerBanner />
-      {!isOnline && hasVisibleMessages && <OfflineBanner />}
+      <Banner icon={Info} tone="brand" message={DISCLAIMER} />
+      {!isOnline && hasVisibleMessages && (
+        <Banner icon={WifiOff} tone="caution" message={OFFLINE_MESSAGE} />
+      )}
       {renderContent()}
     </Screen>
   );

@@ -45,6 +45,8 @@ export const BACK_REFERENCE = new PhraseSet([
   'is|are that|this|it|those|these ... true|common|normal|expected|typical|right|correct|a_thing',
 ]);
 
+export const ANAPHOR = new PhraseSet(['it|its|that|they|both']);
+
 export const PERSON = new PhraseSet([
   'i|me|my|mine|myself|our|he|she|him|his|her|someone|somebody|yourself',
   'guy|guys|dude|girl|friend|buddy|mate|wife|husband|partner|girlfriend|boyfriend|client*',
