@@ -80,6 +80,11 @@ function SyncSettings({ engine }: { engine: SyncEngine }): ReactElement {
         server cannot read them. Photos, assistant chats, settings and your subscription stay on
         this phone.
       </Text>
+      {cloudSync && (
+        <Text variant="caption" color="muted">
+          A phone syncs only while Drawline is open, so it can remind you of a dose that you already logged on another.
+        </Text>
+      )}
     </>
   );
 }
