@@ -1,10 +1,11 @@
-import { startTestBackend, type TestBackend } from '../apps/backend/test/support/backend';
+import type { TestBackend } from '../apps/backend/test/support/backend';
 import { createHttpSyncClient } from '../apps/mobile/src/services/http-sync-client';
 import sealedFixture from '../apps/mobile/test/fixtures/sealed-records-1.json';
 import { buildCourse, buildDoseLog } from '../apps/mobile/test/support/record-builders';
-import { AppDriver } from './support/app-driver';
-import { expect, test as base } from './support/fixtures';
+import type { AppDriver } from './support/app-driver';
+import { expect } from './support/fixtures';
 import { getHomeCard, readDoseLogs } from './support/home-steps';
+import { test } from './support/sync-fixtures';
 import {
   enableSync,
   enterSyncCode,
@@ -13,25 +14,6 @@ import {
   waitForSync,
 } from './support/sync-steps';
 import { editVial } from './support/vial-steps';
-
-const test = base.extend<{ secondApp: AppDriver }, { backend: TestBackend }>({
-  backend: [
-    async ({}, provide) => {
-      const backend = await startTestBackend();
-      await provide(backend);
-      await backend.close();
-    },
-    { scope: 'worker' },
-  ],
-  secondApp: async ({ browser }, provide) => {
-    const context = await browser.newContext();
-    const app = new AppDriver(await context.newPage());
-    await provide(app);
-    await context.close();
-    // Chromium logs the reply for an erased group as a console error.
-    expect(app.errors.filter((error) => !error.includes('status of 410'))).toEqual([]);
-  },
-});
 
 const { records, vial } = buildCourse({ schedule: { times: ['08:00', '20:00'] } });
 
