@@ -78,6 +78,22 @@ describe('pull', () => {
     expect((await second.readSnapshot()).doseLog).toHaveLength(logs.length);
   });
 
+  it('is marked as incomplete from its first page until its last', async () => {
+    const logs = Array.from({ length: MAX_BATCH_RECORD_COUNT + 1 }, () => ({
+      ...log,
+      id: randomUUID(),
+    }));
+    await first.saveRecords('doseLog', ...logs);
+    await syncDevices(first);
+    vi.spyOn(second.client, 'pullRecords')
+      .mockImplementationOnce(server.pullRecords)
+      .mockRejectedValueOnce(new Error('Network error'));
+    await second.engine.syncRecords();
+    expect(await second.readStatus()).toMatchObject({ hasMorePages: true });
+    await syncDevices(second);
+    expect(await second.readStatus()).toMatchObject({ hasMorePages: false });
+  });
+
   describe('when a write fails in the middle of a page', () => {
     const runStatement = (statement: string) =>
       second.database.write(async ({ orm }) => orm.run(statement));

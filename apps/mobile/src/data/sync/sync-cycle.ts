@@ -105,7 +105,7 @@ export class SyncCycle {
       const openedRecords = await openRecords(this.credentials, page.records);
       await this.write(async (transaction) => {
         await mergeRecords(transaction, openedRecords);
-        await updateSyncState(transaction, { cursor: page.cursor });
+        await updateSyncState(transaction, { cursor: page.cursor, hasMorePages: page.hasMore });
       });
       hasMore = page.hasMore;
     }

@@ -10,6 +10,8 @@ const syncStateSchema = z.object({
   membership: z.enum(['none', 'member', 'group-erased', 'key-missing']).default('none'),
   epoch: z.string().nullable().default(null),
   cursor: z.string().nullable().default(null),
+  /** True between two pages of a pull, when the stored records are only part of the group's. */
+  hasMorePages: z.boolean().default(false),
   lastSyncedAt: z.int().nullable().default(null),
 });
 
@@ -40,7 +42,11 @@ export async function startMembership(transaction: Transaction): Promise<void> {
   // These were sealed with the previous key. If the key is the same, the next pull returns them.
   await transaction.orm.delete(unreadableRecords);
   await resetSyncProgress(transaction, null);
-  await updateSyncState(transaction, { membership: 'member', lastSyncedAt: null });
+  await updateSyncState(transaction, {
+    membership: 'member',
+    hasMorePages: false,
+    lastSyncedAt: null,
+  });
   await updateSettings(transaction, { cloudSync: true });
   transaction.changes.addTopic('syncQueue');
 }
