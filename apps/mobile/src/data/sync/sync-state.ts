@@ -56,6 +56,6 @@ export async function endMembership(
   transaction: Transaction,
   membership: Exclude<SyncState['membership'], 'member'>,
 ): Promise<void> {
-  await updateSyncState(transaction, { membership });
+  await updateSyncState(transaction, { membership, hasMorePages: false });
   await updateSettings(transaction, { cloudSync: false });
 }

@@ -5,7 +5,7 @@ import { Notice } from '../../ui/Notice';
 /** Pages arrive oldest first, so until the last one an old vial can look current and a taken dose due. */
 export function SyncIncompleteNotice(): ReactElement | null {
   const { data: status } = useSyncStatus();
-  if (status?.membership !== 'member' || !status.hasMorePages) return null;
+  if (!status?.hasMorePages) return null;
   return (
     <Notice
       tone="caution"
