@@ -3,7 +3,8 @@ import type { PlanOffer } from '../../services/billing';
 
 const REASON_TEXTS: Record<PaywallReason, string> = {
   syringe: 'The 0.3 and 0.5 mL syringes are part of Premium.',
-  vials: 'The free plan tracks one active vial.',
+  vials:
+    'The free plan tracks one active vial. Replacing it is free: open it on Home and choose Replace vial.',
   history: `The free plan shows the last ${FREE_HISTORY_DAYS} days. Older records are kept.`,
   reference: 'This reference entry is part of Premium.',
   assistant: 'The assistant is part of Premium.',
