@@ -29,7 +29,7 @@ export function NotificationsDeniedBanner(): ReactElement | null {
     >
       <Button
         label={isBlocked ? 'Open system settings' : 'Turn on reminders'}
-        variant="secondary"
+        variant="text"
         onPress={enableNotifications.run}
       />
     </Notice>
