@@ -2,8 +2,6 @@ import { expect, it, jest } from '@jest/globals';
 import * as ExpoNotifications from 'expo-notifications';
 import { expoNotifier } from '../../src/services/expo-notifier';
 
-jest.mock('expo-notifications', () => jest.requireActual('./support/notifications-mock'));
-
 const Notifications = jest.mocked(ExpoNotifications);
 const [[foregroundHandler]] = Notifications.setNotificationHandler.mock.calls;
 const CONTENT = { id: 'dose:1', title: 'Title', body: 'Body' };

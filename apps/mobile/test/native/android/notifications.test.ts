@@ -4,8 +4,6 @@ import { Linking, Platform } from 'react-native';
 import { expoNotifier } from '../../../src/services/expo-notifier';
 import { createLinkingSystemSettings } from '../../../src/services/linking-system-settings';
 
-jest.mock('expo-notifications', () => jest.requireActual('../support/notifications-mock'));
-
 it('creates the channel before the permission prompt', async () => {
   await expoNotifier.requestPermission();
   expect(jest.mocked(setNotificationChannelAsync).mock.invocationCallOrder[0]).toBeLessThan(

@@ -1,9 +1,7 @@
-import { expect, it, jest } from '@jest/globals';
+import { expect, it } from '@jest/globals';
 import { requestPermissionsAsync, setNotificationChannelAsync } from 'expo-notifications';
 import { expoNotifier } from '../../../src/services/expo-notifier';
 import { createLinkingSystemSettings } from '../../../src/services/linking-system-settings';
-
-jest.mock('expo-notifications', () => jest.requireActual('../support/notifications-mock'));
 
 it('requests alerts and sounds, and no badge', async () => {
   await expoNotifier.requestPermission();

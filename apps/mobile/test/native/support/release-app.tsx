@@ -1,5 +1,6 @@
-import { jest } from '@jest/globals';
+import { afterEach, beforeEach, expect, jest } from '@jest/globals';
 import type { Settings } from '@drawline/core/records';
+import { timeoutManager } from '@tanstack/react-query';
 import { configure, render } from '@testing-library/react-native';
 import { registerRootComponent } from 'expo';
 import { getLinkingURL } from 'expo-linking';
@@ -12,6 +13,7 @@ import { expoSqlite } from '../../../src/services/expo-sqlite';
 import { systemClock } from '../../../src/services/system-clock';
 import { DEFAULT_NOW } from '../../support/record-builders';
 import { createTestDatabase } from '../../support/test-database';
+import { enableNativeStyles } from './native-styles';
 
 jest.mock('@expo/metro-runtime', () => ({}));
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
@@ -19,13 +21,26 @@ jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   getLinkingURL: jest.fn(),
 }));
-jest.mock('expo-notifications', () => jest.requireActual('./notifications-mock'));
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   randomUUID: jest.requireActual('node:crypto').randomUUID,
 }));
 
 configure({ asyncUtilTimeout: 20_000 });
+
+// The query cache's garbage collection timers would keep Jest running for five minutes.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout,
+  setInterval,
+  clearInterval,
+});
+
+const consoleError = jest.spyOn(console, 'error');
+
+// The app updates from its own queries and timers, which a test cannot wrap in `act`.
+beforeEach(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
+afterEach(() => expect(consoleError).not.toHaveBeenCalled());
 
 const [[ReleaseApp]] = jest.mocked(registerRootComponent).mock.calls;
 
@@ -64,5 +79,6 @@ export async function launchReleaseApp({
     );
   jest.mocked(getLinkingURL).mockReturnValue(`drawline:/${path}`);
   jest.mocked(Linking.getInitialURL).mockResolvedValue(`drawline:/${path}`);
+  enableNativeStyles();
   render(<ReleaseApp />);
 }

@@ -11,6 +11,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('expo-notifications', () => jest.requireActual('./notifications-mock'));
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 
 // FlashList renders no rows into a zero-size layout. Its own `jestSetup` refers to a removed export.
