@@ -31,6 +31,7 @@ import { createPlungerControl } from './plunger-control';
 import { ResultCard } from './ResultCard';
 import { SavedVialCard } from './SavedVialCard';
 import { ScaleSwitch } from './ScaleSwitch';
+import { buildVialDraft } from './vial-draft';
 import { WaterOptionGrid } from './WaterOptionGrid';
 
 /** Holds the details of every verdict at 320 pt, so that the fields below stay put during typing. */
@@ -77,11 +78,6 @@ export function Calculator({
   );
   const selectWater = (waterMl: number): void => onChange({ waterMl: formatAmount(waterMl) });
   const onWaterChange = savedVial ? undefined : selectWater;
-
-  function buildVialDraft(): VialDraft {
-    const waterMl = waterChoice ? formatAmount(waterChoice.selectedWaterMl) : inputs.waterMl;
-    return { ...inputs, waterMl, syringeMl };
-  }
 
   return (
     <PinnedScrollView
@@ -138,7 +134,10 @@ export function Calculator({
         <ResultCard inputs={inputs} result={result} />
         <ScaleSwitch syringeMl={syringeMl} />
         {onSaveAsVial && (
-          <Button label="Save as vial" onPress={() => onSaveAsVial(buildVialDraft())} />
+          <Button
+            label="Save as vial"
+            onPress={() => onSaveAsVial(buildVialDraft(inputs, scale))}
+          />
         )}
       </View>
     </PinnedScrollView>
