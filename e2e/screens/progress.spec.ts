@@ -22,6 +22,12 @@ async function openSampleTab(app: AppDriver, tabName: string) {
   await app.selectOption(tabName);
 }
 
+async function openTwoPhotos(app: AppDriver) {
+  await app.launchApp({ route });
+  await app.selectOption('Photos');
+  await addTwoPhotos(app);
+}
+
 defineScreenTest('progress-weight-empty', async (app) => {
   await app.launchApp({ route });
   await app.getHeading('No weights to show').waitFor();
@@ -47,22 +53,19 @@ defineScreenTest('progress-weight-form', async (app) => {
 });
 
 defineScreenTest('progress-photos-selection', async (app) => {
-  await openSampleTab(app, 'Photos');
-  await addTwoPhotos(app);
+  await openTwoPhotos(app);
   await app.pressButton('Compare');
   await app.page.getByRole('checkbox').first().click();
 });
 
 defineScreenTest('progress-photos-compare', async (app) => {
-  await openSampleTab(app, 'Photos');
-  await addTwoPhotos(app);
+  await openTwoPhotos(app);
   await app.pressButton('Compare');
   for (const checkbox of await app.page.getByRole('checkbox').all()) await checkbox.click();
 });
 
 defineScreenTest('progress-photo-form', async (app) => {
-  await openSampleTab(app, 'Photos');
-  await addTwoPhotos(app);
+  await openTwoPhotos(app);
   await app.pressButton(/^Photo, Today/);
 });
 

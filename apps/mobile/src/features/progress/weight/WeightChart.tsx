@@ -97,6 +97,8 @@ function Plot({ samples, unit, width, labelWidth }: PlotProps): ReactElement {
       initialSpacing={PLOT_INSET + (points[0]?.x ?? 0) * lineWidth}
       endSpacing={PLOT_INSET}
       disableScroll
+      // Even without `isAnimated`, the default runs 4 s of invisible animations on the JS thread.
+      animationDuration={0}
       color={palette.brand}
       thickness={2}
       hideDataPoints={points.length > MAX_MARKER_COUNT}
