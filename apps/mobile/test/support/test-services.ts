@@ -57,16 +57,6 @@ function createTestFlags() {
   };
 }
 
-function createTestSharing() {
-  const sharedUris: string[] = [];
-  return { sharedUris, shareZipFile: async (uri: string) => void sharedUris.push(uri) };
-}
-
-function createTestConnectivity() {
-  const store = createStore(() => true);
-  return { isOnline: store.getState, subscribe: store.subscribe, setOnline: store.setState };
-}
-
 /** Returns in-memory `Services`, together with their open `database`. */
 export async function createTestServices() {
   return {
@@ -79,8 +69,8 @@ export async function createTestServices() {
     sync: createInMemorySyncServer(randomUUID),
     assistant: createAssistantStandIn(createStore(() => DEFAULT_ASSISTANT_STATE)),
     flags: createTestFlags(),
-    sharing: createTestSharing(),
-    connectivity: createTestConnectivity(),
+    sharing: { shareZipFile: async () => {} },
+    connectivity: { isOnline: () => true, subscribe: () => () => {} },
     photoPicker: { pickPhoto: async () => ({ status: 'cancelled' as const }) },
     systemSettings: { openAppSettings: async () => {}, openExactAlarmSettings: null },
     billing: null,

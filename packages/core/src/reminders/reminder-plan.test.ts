@@ -1,11 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import {
-  buildTimeline,
-  type CourseHistory,
-  findNextOpenOccurrence,
-  type VersionDraft,
-} from '../schedule';
+import { buildCourseTimeline } from '../../test/support/course-builders';
+import { type CourseHistory, findNextOpenOccurrence, type VersionDraft } from '../schedule';
 import { DAY_MS, fromMinuteOfDay, HOUR_MS } from '../time';
 import {
   createNotificationId,
@@ -24,30 +20,7 @@ function buildCourse(
   history: Partial<CourseHistory> = {},
   name = 'Peptide A',
 ) {
-  const timeline = buildTimeline({
-    setUpAt: NOW - DAY_MS,
-    versions: [
-      {
-        from: '2027-02-01',
-        startDate: '2027-02-01',
-        endDate: null,
-        timeZone: 'UTC',
-        type: 'daily',
-        intervalDays: null,
-        weekdays: null,
-        daysOn: null,
-        daysOff: null,
-        times: ['08:00'],
-        ...version,
-      },
-    ],
-    pauses: [],
-    archivedAt: null,
-    skips: [],
-    logs: [],
-    ...history,
-  });
-  return { name, timeline };
+  return { name, timeline: buildCourseTimeline({ timeZone: 'UTC', ...version }, history) };
 }
 
 function createPlan(input: Partial<ReminderInput>, now = NOW) {

@@ -8,6 +8,7 @@ import { buildCourse, buildDoseLog } from '../../../test/support/record-builders
 import { createTestServices, type TestServices } from '../../../test/support/test-services';
 import { deleteRecord } from '../../data/database/record-store';
 import { updateSettings } from '../../data/settings/settings-store';
+import { updateSyncState } from '../../data/sync/sync-state';
 import { ReminderReconciler } from './reminder-reconciler';
 
 const NOW = '2027-02-01T07:55-05:00';
@@ -129,6 +130,15 @@ describe('the low-supply alert', () => {
     await addRecords({ doseLog: [morningLog] });
     await restartApp();
     expect(present.mock.calls).toMatchObject([[{ body: 'A vial is running low.' }]]);
+  });
+
+  it('does not fire between two pages of a pull', async () => {
+    await changeSettings({ cloudSync: true });
+    await services.database.write((transaction) =>
+      updateSyncState(transaction, { hasMorePages: true }),
+    );
+    await addRecords({ levelReading: [lowReading] });
+    expect(listDelivered()).toEqual([]);
   });
 
   it('is deferred until notifications are allowed', async () => {

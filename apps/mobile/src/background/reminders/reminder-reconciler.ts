@@ -11,6 +11,7 @@ import { isEqual } from 'es-toolkit/predicate';
 import type { Database } from '../../data/database/database';
 import type { ReminderStatus } from '../../data/reminders/reminder-status';
 import { readSettings } from '../../data/settings/settings-store';
+import { readSyncState } from '../../data/sync/sync-state';
 import { readStack, type StackEntry } from '../../data/vials/stack';
 import type { Services } from '../../services/services';
 
@@ -43,10 +44,11 @@ export class ReminderReconciler {
     }
 
     const deviceTime = { now: clock.getNow(), timeZone: clock.getTimeZone() };
-    const { stack, settings } = await this.database.read(
+    const { stack, settings, syncState } = await this.database.read(
       async (orm) => ({
         stack: await readStack(orm, deviceTime),
         settings: await readSettings(orm),
+        syncState: await readSyncState(orm),
       }),
       'background',
     );
@@ -66,7 +68,9 @@ export class ReminderReconciler {
     const results = await Promise.allSettled(
       plan.pending.map((notification) => this.ensureScheduled(notification, pendingIds)),
     );
-    await this.presentLowSupplyAlerts(entries, showsCompound);
+    // Between two pages of a pull, a vial whose successor has yet to arrive reads as current.
+    const isPullIncomplete = settings.cloudSync && syncState.hasMorePages;
+    if (!isPullIncomplete) await this.presentLowSupplyAlerts(entries, showsCompound);
 
     if (results.some(({ status }) => status === 'rejected')) return { kind: 'failed' };
     const { coveredUntil } = plan;
