@@ -25,6 +25,8 @@ export class AppDriver {
   constructor(readonly page: Page) {
     page.on('pageerror', (error) => this.errors.push(`Uncaught error: ${error.message}`));
     page.on('console', (message) => {
+      // Chromium itself requests the favicon again on navigation, which fails in offline tests.
+      if (message.location().url.endsWith('/favicon.ico')) return;
       if (message.type() === 'error') this.errors.push(`Console error: ${message.text()}`);
     });
     page.on('request', (request) => {
