@@ -103,7 +103,7 @@ test('editing a dose to 7 h after its time makes it late', async ({ app }) => {
   await app.pressButton('Edit dose');
   await app.selectTime('Time', '15:00');
   await app.pressButton('Save dose');
-  await expect(app.getButton(/^Peptide A 08:00 · 7 h late/)).toBeVisible();
+  await expect(app.getButton(/^Peptide A 08:00 7 h late/)).toBeVisible();
 });
 
 test('each course has its own figures', async ({ app, page }) => {

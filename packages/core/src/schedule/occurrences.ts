@@ -92,10 +92,6 @@ export function listOccurrencesBetween(
   );
 }
 
-export function findOccurrenceAt(versions: Versions, instant: EpochMs): Occurrence | null {
-  return listOccurrencesBetween(versions, instant, instant)[0] ?? null;
-}
-
 /** Yields the occurrences after `instant` in time order, computing them on demand. */
 export function* iterateOccurrencesAfter(
   versions: Versions,

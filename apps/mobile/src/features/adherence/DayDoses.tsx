@@ -33,7 +33,7 @@ function DoseRow({ dose, onPress }: { dose: CourseDose; onPress: () => void }): 
       <View className="flex-1">
         <Text numberOfLines={2}>{dose.course.name}</Text>
         <Text variant="monoCaption" color="muted">
-          {details.join(' · ')}
+          {details.join('\n')}
         </Text>
       </View>
       <DoseBadge dose={dose} />
