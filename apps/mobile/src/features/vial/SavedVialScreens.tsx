@@ -8,6 +8,11 @@ import type { StackEntry } from '../../data/vials/stack';
 import { replaceVial, updateVial } from '../../data/vials/vial-commands';
 import { SavedScheduleEditor } from '../../parts/schedule-form/SavedScheduleEditor';
 import {
+  confirmScheduleChange,
+  confirmSolutionChange,
+  showArchivedAlert,
+} from '../../parts/vial-form/confirmations';
+import {
   getVialPatch,
   toVialFormValues,
   type VialFormResult,
@@ -16,10 +21,8 @@ import { VialEditor } from '../../parts/vial-form/VialEditor';
 import { Screen } from '../../ui/layout/Screen';
 import { ListGroup } from '../../ui/ListGroup';
 import { Notice } from '../../ui/Notice';
-import { showAlert } from '../../ui/overlays/dialog-store';
 import { showToast } from '../../ui/overlays/Toast';
 import { EmptyState } from '../../ui/ScreenStates';
-import { confirmScheduleChange, confirmSolutionChange } from './confirmations';
 import { CorrectLevelRow } from './CorrectLevelRow';
 import { DeleteVialButton } from './DeleteVialButton';
 import { VialRoute } from './VialRoute';
@@ -27,11 +30,6 @@ import { VialRoute } from './VialRoute';
 const MODE_TEXT = {
   edit: { title: 'Edit vial', saveLabel: 'Save changes', savedMessage: 'Changes saved' },
   replace: { title: 'Replace vial', saveLabel: 'Start new vial', savedMessage: 'Vial replaced' },
-};
-
-const ARCHIVED_ALERT = {
-  title: 'Nothing was saved',
-  message: 'This vial was replaced or deleted on another phone. Home shows your current vials.',
 };
 
 interface SavedVialEditorProps {
@@ -93,7 +91,7 @@ function SavedVialEditor({ mode, entry, savedRule }: SavedVialEditorProps): Reac
         ? updateVial(transaction, vial.id, patch, scheduleChange)
         : replaceVial(transaction, vial.id, { ...initialVial, ...patch }, scheduleChange),
     );
-    if (result === 'archived') await showAlert(ARCHIVED_ALERT);
+    if (result === 'archived') await showArchivedAlert();
     return result === 'saved';
   }
 

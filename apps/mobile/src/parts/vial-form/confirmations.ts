@@ -7,10 +7,11 @@ import { readCourseTimeline } from '../../data/courses/course-reads';
 import type { CurrentTime } from '../../data/current-time';
 import type { Database } from '../../data/database/database';
 import type { StackEntry } from '../../data/vials/stack';
-import { describeShortGap } from '../../parts/dose/short-gap-text';
-import { describeRegrade } from '../../parts/schedule-form/schedule-text';
+import { formatDate } from '../../ui/format/dates';
 import { playWarningHaptic } from '../../ui/haptics';
-import { requestConfirmation } from '../../ui/overlays/dialog-store';
+import { requestChoice, requestConfirmation, showAlert } from '../../ui/overlays/dialog-store';
+import { describeShortGap } from '../dose/short-gap-text';
+import { describeRegrade } from '../schedule-form/schedule-text';
 
 const CANCEL_LABEL = 'Keep editing';
 
@@ -60,5 +61,39 @@ export async function confirmScheduleChange(
     message: describeShortGap(shortGap, currentTime),
     confirmLabel: 'Save anyway',
     cancelLabel: CANCEL_LABEL,
+  });
+}
+
+/**
+ * Asks whether a new vial replaces an entry with the same `name`, because a second course would show
+ * each dose as due twice. Resolves to `none` without asking if no entry matches, and to null on cancel.
+ */
+export async function requestReplacedEntry(
+  name: string,
+  entries: readonly StackEntry[],
+): Promise<StackEntry | 'none' | null> {
+  const matches = entries.filter((entry) => entry.name.toLowerCase() === name.toLowerCase());
+  if (matches.length === 0) return 'none';
+  playWarningHaptic();
+  return requestChoice<StackEntry | 'none'>({
+    title: `You already track ${name}`,
+    message:
+      'Replacing archives the old vial and keeps your streak. If you keep both, each has its own doses due, even after you log one.',
+    actions: [
+      ...matches.map((entry) => ({
+        label: `Replace vial mixed ${formatDate(entry.vial.reconstitutedAt, 'dayMonth')}`,
+        variant: 'primary' as const,
+        value: entry,
+      })),
+      { label: 'Keep both', value: 'none' },
+    ],
+    cancelLabel: CANCEL_LABEL,
+  });
+}
+
+export function showArchivedAlert(): Promise<void> {
+  return showAlert({
+    title: 'Nothing was saved',
+    message: 'This vial was replaced or deleted on another phone. Home shows your current vials.',
   });
 }
