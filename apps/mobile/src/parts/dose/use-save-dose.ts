@@ -9,11 +9,10 @@ import { getVialName } from '../../data/vial-name';
 import { playSaveHaptic, playWarningHaptic } from '../../ui/haptics';
 import { requestConfirmation } from '../../ui/overlays/dialog-store';
 import { showToast } from '../../ui/overlays/Toast';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../ui/theme/tokens';
 import { useAsyncAction } from '../../ui/use-async-action';
 import { useLateDoseOffer } from './use-late-dose-offer';
 import { describeDoseWarning } from './warning-text';
-
-const DOUBLE_TAP_INTERVAL_MS = 400;
 
 const CONFIRMATION_TEXTS = {
   'already-logged': { title: 'Log another?', confirmLabel: 'Log another' },
