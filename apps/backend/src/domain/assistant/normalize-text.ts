@@ -29,6 +29,8 @@ const ABBREVIATIONS = new Map(
     wat: 'what',
     wats: 'what is',
     whats: 'what is',
+    whens: 'when is',
+    wheres: 'where is',
     wht: 'what',
     wk: 'week',
     wks: 'weeks',

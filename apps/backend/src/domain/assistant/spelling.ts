@@ -11,7 +11,9 @@ import * as regimen from './vocabulary/regimen';
 import * as topics from './vocabulary/topics';
 
 const MIN_LENGTH_FOR_TRANSPOSITION = 3;
-const MIN_LENGTH_FOR_ONE_EDIT = 5;
+const MIN_LENGTH_FOR_ONE_EDIT = 4;
+// Short names are one edit away from other abbreviations, such as "serm" from "sarm".
+const MIN_LENGTH_FOR_NAME_EDIT = 5;
 const MIN_LENGTH_FOR_TWO_EDITS = 9;
 const MAX_WORD_LENGTH = 24;
 
@@ -33,7 +35,9 @@ function listTranspositions(word: string): string[] {
 
 function findWordsWithinDistance(word: string, maxDistance: number): string[] {
   return [...dictionary.fuzzyGet(word, maxDistance).keys()].filter(
-    (candidate) => candidate[0] === word[0],
+    (candidate) =>
+      candidate[0] === word[0] &&
+      (word.length >= MIN_LENGTH_FOR_NAME_EDIT || !COMPOUND_NAME_WORDS.has(candidate)),
   );
 }
 

@@ -23,7 +23,7 @@ export const FRAMING = new PhraseSet([
 ]);
 
 export const STATEMENT_OPENER = new PhraseSet([
-  'i|my|we|our|he|she|been|currently|started|starting_COMPOUND|new_to|as_a|as_someone|on_COMPOUND|on_week',
+  'i|my|we|our|he|she|been|currently|started|starting_COMPOUND|new_to|first_time|as_a|as_someone|on_COMPOUND|on_week',
   'so|and|but|ok|well|because|since i|my',
   'just|recently|finally started|got|bought|picked|began|switched|received|ordered|mixed',
 ]);
@@ -37,8 +37,15 @@ export const QUESTION_OPENER = new PhraseSet([
   'is|does|did|can|should|would|will the|COMPOUND',
 ]);
 
-/** Marks a question only at the start of a clause. */
-export const INTERROGATIVE = new PhraseSet([`${QUESTION_WORD}|when|where|who|any|${AUXILIARY}`]);
+/**
+ * Marks a question at the start of a clause. Some auxiliaries need a subject, because they also
+ * start statements that omit it: "did the whole vial", "can barely breathe".
+ */
+export const INTERROGATIVE = new PhraseSet([
+  `${QUESTION_WORD}|when|where|who|any|is|are|do|does|should|would|will`,
+  'can|could|has|was|may COMPOUND|it|that|this',
+  `${AUXILIARY} there|they|you|anyone|people`,
+]);
 
 /** Makes the preceding statement the subject of the question. */
 export const BACK_REFERENCE = new PhraseSet([

@@ -18,7 +18,7 @@ export const FACTUAL_IDIOM = new PhraseSet([
   'after|since a|an|one|each|the_last|my_last|the_final|a_single|last dose',
   'single|multi|multiple dose pen*|vial*',
   'a|one dose ... stay|stays|last|lasts|remain|remains',
-  'best|right|proper|correct|recommended|ideal ... store|storage|stored|temperature',
+  'best|right|proper|correct|recommended|ideal ... place_to_keep|way_to_keep_COMPOUND|store|storage|stored|temperature',
   'best known|evidence|studied',
   'better than placebo',
   'by how much',

@@ -1,5 +1,7 @@
 import { PhraseSet } from '../phrase-set';
 
+const BODY = 'the|your|my|a|their|his|her system|body|blood|bloodstream';
+
 /** Names a label or a study as the source of the answer. */
 export const ATTRIBUTION = new PhraseSet([
   'label|labels|labeled|labelled|labeling|labelling|leaflet|insert|monograph|smpc|pi|prescribing_info*',
@@ -27,13 +29,14 @@ export const DOSE_TOPIC = new PhraseSet([
 export const HALF_LIFE_TOPIC = new PhraseSet([
   'half life|lives|live|lif',
   'halflife|t_half|t_NUMBER|pharmacokinetic*|pk|duration_of_action|clearance|eliminat*|metabolized|metabolised|excreted',
-  'in|from|of|leave|leaves|exit* the|your|my|a|their|his|her system|body|blood|bloodstream',
+  `from|out_of|leave|leaves|exit* ${BODY}`,
+  `long|still|time|stay*|remain*|last*|persist*|surviv* ... ... in ${BODY}`,
   'in circulation|plasma|system|blood_for',
-  'how fast|quickly|quick|long|soon|rapidly ... ... clear|clears|cleared|break_down|broken_down|wear*_off|gone|wash*',
-  'by|to half',
+  'how fast|quickly|quick|long|soon|rapidly|many_minutes|many_hours|many_days|many_weeks ... ... clear|clears|cleared|break_down|broken_down|wear*_off|gone|wash*',
+  'by|to|until|till|til|before half',
   'stay*|remain*|COMPOUND active|detectable',
   'stick*|hang* around',
-  'linger*|long_acting|short_acting|longer_acting',
+  'linger*|short_lived|long_lived|long_acting|short_acting|longer_acting',
 ]);
 
 export const STORAGE_TOPIC = new PhraseSet([
@@ -45,7 +48,7 @@ export const STORAGE_TOPIC = new PhraseSet([
   'still|stay|stays good|usable|fresh|potent',
   'how long|many ... ... good|keep|keeps|kept|usable',
   'be_kept|in_use|counter|countertop|cupboard|cooler|ice|a_plane|hot_car|travel*',
-  'where ... keep',
+  'where|place|way ... keep',
   'use|used ... after|once ... mix*|open*|recon*',
   'throw|thrown|toss ... out|away',
 ]);
@@ -54,7 +57,8 @@ export const RECONSTITUTION_TOPIC = new PhraseSet([
   'reconstitute|reconstituted|reconstitution|reconstitut*|recon|mix|mixed|mixing|premixed',
   'diluent|dilut*|dissolv*|solvent|prepare|prepared|preparation|ready_made|ready_to_use|a_powder',
   'bacteriostatic|bac|sterile_water|saline|shake|shaken|swirl*',
-  'what|which|much|of water|liquid',
+  'what|which|much|of|add|adding water|liquid',
+  'into|become*|make|made ... liquid|solution|injectable',
 ]);
 
 /** In "how long does it keep once mixed", the mixing is a circumstance of a storage question. */
@@ -88,6 +92,7 @@ export const CAUSATION = new PhraseSet([
   'cause|causes|caused',
   'make|makes|give|gives you|your|people',
   'linked|lead|leads to',
+  'a_thing|known_thing|common|expected with|on|from COMPOUND|it',
 ]);
 
 export const BENEFIT = new PhraseSet([
@@ -114,9 +119,10 @@ export const IDENTITY_TOPIC = new PhraseSet([
   'active ingredient',
   'mechanism|receptor*|agonist|amino|made_of|made_from|derived|come_from|comes_from|indicat*',
   'used|prescribed for|to',
+  'medicine|medication|drug|treatment for',
   'kind|type|class|sort of drug|peptide|compound|molecule|medicine',
-  'how does|do COMPOUND|it work',
-  'how COMPOUND|it works',
+  'how does|do COMPOUND|it ... work',
+  'how COMPOUND|it ... works',
 ]);
 
 /** Harmless subjects that the reference does not cover. */
