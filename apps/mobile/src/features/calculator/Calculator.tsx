@@ -2,7 +2,7 @@ import { formatAmount } from '@drawline/core/amounts';
 import { findEasierSyringeMl } from '@drawline/core/draw';
 import { canCalculateWithSyringe, FREE_SYRINGE_ML } from '@drawline/core/plans';
 import type { SyringeMl } from '@drawline/core/records';
-import { type ReactElement, useCallback, useEffect } from 'react';
+import { type ReactElement, useCallback, useDeferredValue, useEffect, useMemo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useTier } from '../../data/plans/hooks';
 import type { VialSummary } from '../../data/vials/vial-summary';
@@ -59,11 +59,13 @@ export function Calculator({
   // A locked selection stays in the inputs, so that it applies after a purchase.
   const syringeMl = isLocked(inputs.syringeMl) ? FREE_SYRINGE_ML : inputs.syringeMl;
   const scale = useSyringeScale(syringeMl);
-  const result = evaluateInputs(inputs, scale);
+  const result = useMemo(() => evaluateInputs(inputs, scale), [inputs, scale]);
+  // A keystroke renders the result panel first. What lies below the fields follows in a second pass.
+  const deferredResult = useDeferredValue(result);
   const waterChoice = result?.waterChoice;
   const gaugeState = getModeGaugeState(mode, result, scale, savedVial?.remainingMl);
   const control = createPlungerControl(inputs, scale, onChange);
-  const easierSyringeMl = result && findEasierSyringeMl(result.draw, syringeMl);
+  const easierSyringeMl = deferredResult && findEasierSyringeMl(deferredResult.draw, syringeMl);
 
   useEffect(() => {
     if (gaugeState.tone === 'danger') playWarningHaptic();
@@ -76,7 +78,10 @@ export function Calculator({
     },
     [isLocked, onChange],
   );
-  const selectWater = (waterMl: number): void => onChange({ waterMl: formatAmount(waterMl) });
+  const selectWater = useCallback(
+    (waterMl: number) => onChange({ waterMl: formatAmount(waterMl) }),
+    [onChange],
+  );
   const onWaterChange = savedVial ? undefined : selectWater;
 
   return (
@@ -120,9 +125,9 @@ export function Calculator({
             }
           />
         </Card>
-        {result && (
+        {deferredResult && (
           <DrawCautions
-            draw={result.draw}
+            draw={deferredResult.draw}
             remainingMl={savedVial?.remainingMl}
             onWaterChange={onWaterChange}
           />
@@ -131,7 +136,11 @@ export function Calculator({
         {!savedVial && (
           <BlendCard compoundName={inputs.compoundName} blend={inputs.blend} onChange={onChange} />
         )}
-        <ResultCard inputs={inputs} result={result} />
+        <ResultCard
+          compoundName={inputs.compoundName}
+          blend={inputs.blend}
+          result={deferredResult}
+        />
         <ScaleSwitch syringeMl={syringeMl} />
         {onSaveAsVial && (
           <Button

@@ -1,6 +1,6 @@
 import { formatQuantity, MCG_PER_MG } from '@drawline/core/amounts';
 import type { MeasuredDraw } from '@drawline/core/draw';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { BlendDeliveries } from '../../parts/draw/BlendDeliveries';
 import { describeSolution, type DrawResult } from '../../parts/draw/draw-text';
@@ -10,8 +10,7 @@ import { type CalculatorInputs, readBlend } from './calculator-inputs';
 import { Working } from './Working';
 import { listWorkingSteps } from './working-steps';
 
-interface ResultCardProps {
-  inputs: CalculatorInputs;
+interface ResultCardProps extends Pick<CalculatorInputs, 'compoundName' | 'blend'> {
   result: DrawResult | null;
 }
 
@@ -20,7 +19,10 @@ function formatDoseInBothUnits({ exactDoseMcg }: MeasuredDraw): string {
 }
 
 /** Repeats the amounts as they were understood. Without a draw the rows stay, so nothing below moves. */
-export function ResultCard({ inputs, result }: ResultCardProps): ReactElement {
+export const ResultCard = memo(function ResultCard({
+  result,
+  ...inputs
+}: ResultCardProps): ReactElement {
   const input = result?.input;
   const draw = result?.draw.verdict === 'more-than-vial' ? undefined : result?.draw;
   const blend = readBlend(inputs.blend);
@@ -42,4 +44,4 @@ export function ResultCard({ inputs, result }: ResultCardProps): ReactElement {
       <Working steps={input && draw && listWorkingSteps(input, draw)} />
     </Card>
   );
-}
+});

@@ -1,6 +1,6 @@
 import type { Draw } from '@drawline/core/draw';
 import type Fraction from 'fraction.js';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Notice } from '../../ui/Notice';
 import { describeShortage, describeTooSmall } from './draw-text';
 import { type OfferHandlers, OfferList } from './OfferList';
@@ -11,7 +11,7 @@ interface DrawCautionsProps extends Pick<OfferHandlers, 'onWaterChange'> {
 }
 
 /** The amber warnings. Neither prevents the draw. */
-export function DrawCautions({
+export const DrawCautions = memo(function DrawCautions({
   draw,
   remainingMl,
   onWaterChange,
@@ -33,4 +33,4 @@ export function DrawCautions({
       )}
     </>
   );
-}
+});
