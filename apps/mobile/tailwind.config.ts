@@ -21,7 +21,8 @@ export default {
       gray: { 400: 'var(--muted)' },
       ...Object.fromEntries(Object.keys(PALETTES.light).map((name) => [name, `var(--${name})`])),
     },
-    fontFamily: FONT_FAMILIES,
+    // NativeWind's native preset extends `sans` and `mono` with system fonts. Only `extend` overrides that.
+    extend: { fontFamily: FONT_FAMILIES },
   },
   plugins: [
     plugin((api) =>
