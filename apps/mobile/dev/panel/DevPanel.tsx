@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { Platform, Pressable } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Badge } from '../../src/ui/Badge';
-import { Sheet } from '../../src/ui/overlays/Sheet';
+import { SheetModal } from '../../src/ui/overlays/Sheet';
 import { useDevState } from '../dev-state';
 import { AssistantControls } from './AssistantControls';
 import { BillingControls } from './BillingControls';
@@ -32,7 +32,7 @@ export function DevPanel(): ReactElement | null {
       </Pressable>
       {Platform.OS === 'web' && <NotificationBanner />}
       {isOpen && (
-        <Sheet title="Dev panel" onClose={() => setIsOpen(false)}>
+        <SheetModal title="Dev panel" onClose={() => setIsOpen(false)}>
           <SampleDataControls />
           <BillingControls />
           <ClockControls />
@@ -41,7 +41,7 @@ export function DevPanel(): ReactElement | null {
           <SyncControls />
           <AssistantControls />
           {Platform.OS === 'web' && <NotificationControls />}
-        </Sheet>
+        </SheetModal>
       )}
     </>
   );

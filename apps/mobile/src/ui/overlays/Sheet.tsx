@@ -1,6 +1,7 @@
+import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
@@ -17,7 +18,16 @@ interface SheetProps {
 }
 
 /** A bottom sheet that is open while it is mounted. A second sheet must be rendered inside the first. */
-export function Sheet({ title, onClose, footer, children }: SheetProps): ReactElement {
+export function Sheet(props: SheetProps): ReactElement | null {
+  const isScreenFocused = useIsFocused();
+  // Android dismisses the Modal of a covered screen without an event, as after a tap on a reminder.
+  // If it stayed mounted, its invisible `DialogLayer` would receive the next screen's dialogs.
+  if (Platform.OS === 'android' && !isScreenFocused) return null;
+  return <SheetModal {...props} />;
+}
+
+/** A `Sheet` for use outside of a navigator. */
+export function SheetModal({ title, onClose, footer, children }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
 
   // An open Modal receives Android's back button in place of BackHandler.
