@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
+import { useAnnouncement } from '../use-announcement';
 
 export interface FieldProps {
   label: string;
@@ -40,6 +41,7 @@ export function Field({
 }
 
 export function FieldError({ message }: { message: string }): ReactElement {
+  useAnnouncement(message);
   return (
     <View role="alert" className="flex-row gap-1.5">
       <View className="pt-0.5">

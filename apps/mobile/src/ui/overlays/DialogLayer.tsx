@@ -3,6 +3,7 @@ import { BackHandler, Platform, ScrollView, View } from 'react-native';
 import { Button } from '../Button';
 import { DOUBLE_TAP_INTERVAL_MS } from '../theme/tokens';
 import { Text } from '../Text';
+import { useAnnouncement } from '../use-announcement';
 import { closeDialog, type DialogRequest, useDialogStore } from './dialog-store';
 
 /**
@@ -34,6 +35,8 @@ export function DialogLayer({ children }: { children: ReactNode }): ReactElement
 }
 
 function Dialog({ request }: { request: DialogRequest }): ReactElement {
+  useAnnouncement(`${request.title}\n${request.message}`);
+
   // The second tap of a double tap must not answer the dialog that the first tap opened.
   const [interactiveRequest, setInteractiveRequest] = useState<DialogRequest | null>(null);
   useEffect(() => {
