@@ -20,6 +20,9 @@ const VARIANT_CLASSES = {
   monoCaptionStrong: 'font-monoStrong text-[13px] leading-[19px]',
 };
 
+/** Android's largest setting. iOS goes up to 3.57, where a line break can split an amount. */
+const MAX_FONT_SCALE = 2;
+
 export type TextVariant = keyof typeof VARIANT_CLASSES;
 
 export interface TextProps extends NativeTextProps {
@@ -40,6 +43,7 @@ export function Text({
     <NativeText
       className={`${VARIANT_CLASSES[variant]} ${className}`}
       style={[{ color: palette[color] }, style]}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
     />
   );

@@ -55,7 +55,7 @@ function TabButton({ tab, isSelected, onPress }: TabButtonProps): ReactElement {
       aria-label={tab.label}
       aria-selected={isSelected}
       onPress={onPress}
-      className="h-16 flex-1 items-center justify-end gap-1 pb-1 active:opacity-70"
+      className="min-h-16 flex-1 items-center justify-end gap-1 pb-1 active:opacity-70"
     >
       {tab.isRaised ? (
         <View
