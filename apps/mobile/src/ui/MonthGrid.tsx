@@ -3,7 +3,7 @@ import {
   type CalendarDate,
   countDaysBetween,
   getMonthStart,
-  getWeekday,
+  getWeekStart,
 } from '@drawline/core/time';
 import { range } from 'es-toolkit/math';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
@@ -31,7 +31,7 @@ export function MonthGrid({
   renderDay,
 }: MonthGridProps): ReactElement {
   const nextMonthStart = getMonthStart(monthStart, 1);
-  const gridStart = addDays(monthStart, -((getWeekday(monthStart) - FIRST_WEEKDAY + 7) % 7));
+  const gridStart = getWeekStart(monthStart, FIRST_WEEKDAY);
   const weekCount = Math.ceil(countDaysBetween(gridStart, nextMonthStart) / 7);
 
   function listWeekDates(weekIndex: number): CalendarDate[] {
