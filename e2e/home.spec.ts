@@ -31,7 +31,9 @@ test('check 5: "Log now" creates a log, lowers the level and removes the card', 
 test('"Log now" stays one tap when its card shows a short gap', async ({ app }) => {
   const now = '2027-02-01T15:00:00-05:00';
   await app.launchApp({ now, records: [buildCourse({ setUpAt: now }).records] });
-  await expect(getHomeCard(app, 'First dose')).toContainText('Today, 15:00 and Tomorrow, 08:00');
+  await expect(getHomeCard(app, 'First dose')).toContainText(
+    '17 h apart: Today, 15:00 and Tomorrow, 08:00',
+  );
   await app.pressButton('Log now');
   await expect(getHomeCard(app)).toContainText('08:00 taken');
 });
@@ -72,6 +74,7 @@ test('Undo restores the level and the due dose', async ({ app }) => {
   await app.pressButton(LOG_BUTTON_NAME);
   await expect(getHomeCard(app)).toContainText('1.8 mL');
   await app.pressButton('Undo');
+  await expect(app.getText('Dose of Peptide A removed')).toBeVisible();
   await expect(getHomeCard(app)).toContainText(/08:00 due.*1\.9 mL/);
 });
 

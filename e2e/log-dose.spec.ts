@@ -83,6 +83,17 @@ test('a second dose within six hours is not logged after Cancel', async ({ app, 
   expect(await readDoseLogs(app)).toHaveLength(1);
 });
 
+test('between two weekly doses the form warns before Save is pressed', async ({ app, page }) => {
+  const course = buildCourse({ schedule: { type: 'weekly', weekdays: [1] } });
+  await openLogDose(app, course, {
+    now: '2027-02-05T08:00:00-05:00',
+    records: [{ doseLog: [buildDoseLog(course.vial, '2027-02-01T08:00:00-05:00')] }],
+  });
+  await expect(
+    page.getByRole('alert').filter({ hasText: 'No scheduled dose is due' }),
+  ).toContainText('Last dose: Mon 1 Feb, 08:00');
+});
+
 test('a dose logged as the next one, early, is not due the next morning', async ({ app, page }) => {
   await openLogDose(app, buildCourse(), { now: '2027-02-01T23:30:00-05:00' });
   await app.selectTime('Time', '23:00');

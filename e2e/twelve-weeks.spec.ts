@@ -73,7 +73,7 @@ test('a weekly course keeps its streak through twelve weeks of changes', async (
   await test.step('weeks 10 to 12: a move to Tokyo', async () => {
     await app.setTime('2027-04-01T12:00+09:00');
     await app.callApi('setDevState', { timeZone: 'Asia/Tokyo' });
-    await expect(app.getText(/^Two doses would be 6 days 1[01] h apart/)).toBeVisible();
+    await expect(app.getText(/^Two doses would be 6 days 11 h apart/)).toBeVisible();
     await app.pressButton('Move to local time');
     await expect(getHomeCard(app)).toContainText('Mon 5 Apr, 19:00');
     await logDueDose(app, '2027-04-05T19:00+09:00');

@@ -30,7 +30,6 @@ export function CountsAsField({
       <SelectField
         label="Counts as"
         valueText={value === null ? null : describeCountsAs(value, takenAt, currentTime)}
-        hint={value === null ? 'No scheduled dose is due at this time.' : undefined}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

@@ -1,8 +1,9 @@
 import { type DoseWarning, listDoseWarnings } from '@drawline/core/logging';
-import type { ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useCurrentTime } from '../../data/current-time';
 import type { StoredDoseContext } from '../../data/dose-logs/dose-context';
 import { describeDoseWarning } from '../../parts/dose/warning-text';
+import { formatDateTime } from '../../ui/format/dates';
 import { Notice } from '../../ui/Notice';
 import { type DoseFormState, toScheduledFor } from './dose-form-state';
 
@@ -12,7 +13,7 @@ interface DoseNoticesProps {
 }
 
 /** Shows the warnings above the draw, because the user may inject before pressing Save. */
-export function DoseNotices({ state, context }: DoseNoticesProps): ReactNode {
+export function DoseNotices({ state, context }: DoseNoticesProps): ReactElement {
   const currentTime = useCurrentTime();
   const { takenAt, countsAs, doseMcg } = state;
   const draft = {
@@ -27,13 +28,27 @@ export function DoseNotices({ state, context }: DoseNoticesProps): ReactNode {
     return kind === 'short-gap' ? countsAs.value !== null : kind !== 'not-enough-left';
   }
 
-  return listDoseWarnings(draft, context, currentTime)
-    .filter(isShown)
-    .map((warning) => (
-      <Notice
-        key={warning.kind}
-        tone={warning.kind === 'expired' ? 'danger' : 'caution'}
-        message={describeDoseWarning(warning, currentTime)}
-      />
-    ));
+  const lastDoseText = context.previousLog
+    ? formatDateTime(context.previousLog.takenAt, currentTime)
+    : 'none yet';
+  return (
+    <>
+      {countsAs.value === null && (
+        <Notice
+          tone="caution"
+          title="No scheduled dose is due at this time"
+          message={`Last dose: ${lastDoseText}.`}
+        />
+      )}
+      {listDoseWarnings(draft, context, currentTime)
+        .filter(isShown)
+        .map((warning) => (
+          <Notice
+            key={warning.kind}
+            tone={warning.kind === 'expired' ? 'danger' : 'caution'}
+            message={describeDoseWarning(warning, currentTime)}
+          />
+        ))}
+    </>
+  );
 }

@@ -4,6 +4,7 @@ import { useCurrentTime } from '../../data/current-time';
 import type { Stack } from '../../data/vials/stack';
 import { AdherenceSummary } from '../../parts/adherence/AdherenceSummary';
 import { NotificationsDeniedBanner } from '../../parts/notifications/NotificationsDeniedBanner';
+import { SyncIncompleteNotice } from '../../parts/sync/SyncIncompleteNotice';
 import { SyncStoppedNotice } from '../../parts/sync/SyncStoppedNotice';
 import { Section } from '../../ui/Section';
 import { FirstDoseCard } from './FirstDoseCard';
@@ -32,6 +33,7 @@ export function StackOverview({ stack, siteId, hasDoseLogs }: StackOverviewProps
       {stack.needsSelection && <LockedVials stack={stack} />}
       <TimeZoneQuestion entries={entries} />
       <SyncStoppedNotice />
+      <SyncIncompleteNotice />
       <NotificationsDeniedBanner />
       {firstDose && (
         <FirstDoseCard

@@ -36,7 +36,10 @@ export function useSaveDose(): (input: DoseLogInput, options: SaveDoseOptions) =
   const currentTime = useCurrentTime();
   const offerCountFromLateDose = useLateDoseOffer();
   const undoLog = useAsyncAction(
-    (id: string) => database.write((transaction) => deleteDoseLog(transaction, id)),
+    async (id: string, vialName: string) => {
+      await database.write((transaction) => deleteDoseLog(transaction, id));
+      showToast({ message: `Dose of ${vialName} removed` });
+    },
     { title: 'Could not undo', message: 'The dose is still logged. Delete it in Dose history.' },
   );
 
@@ -60,7 +63,7 @@ export function useSaveDose(): (input: DoseLogInput, options: SaveDoseOptions) =
     } else {
       showToast({
         message: `Logged ${formatDose(input.doseMcg, vial.doseUnit)} of ${getVialName(vial)}`,
-        action: { label: 'Undo', onPress: () => undoLog.run(input.id) },
+        action: { label: 'Undo', onPress: () => undoLog.run(input.id, getVialName(vial)) },
       });
     }
     await delay(DOUBLE_TAP_INTERVAL_MS);
