@@ -2,7 +2,7 @@ import type { SyringeMl } from '../records';
 import { addDays, type CalendarDate } from '../time';
 import type { Tier } from './entitlement';
 
-export const FREE_ACTIVE_VIAL_COUNT = 1;
+const FREE_ACTIVE_VIAL_COUNT = 1;
 export const FREE_HISTORY_DAYS = 30;
 export const FREE_SYRINGE_ML: SyringeMl = 1;
 

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 import { usePalette } from '../../ui/theme/hooks';
 
-export const FIGURE_WIDTH = 260;
-export const FIGURE_HEIGHT = 400;
+const FIGURE_WIDTH = 260;
+const FIGURE_HEIGHT = 400;
 
 // Each path is the viewer's right half, with x = 0 on the midline. It is drawn again mirrored.
 const HALF_OUTLINE =
