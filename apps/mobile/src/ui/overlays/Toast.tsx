@@ -22,7 +22,7 @@ export function showToast(toast: Toast): void {
   AccessibilityInfo.announceForAccessibility(toast.message);
 }
 
-export function hideToast(): void {
+function hideToast(): void {
   useToastStore.setState({ toast: null });
 }
 
