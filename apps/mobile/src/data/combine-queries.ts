@@ -1,6 +1,6 @@
 import { mapValues } from 'es-toolkit/object';
 
-interface QueryResult<Data> {
+export interface QueryResult<Data> {
   data: Data | undefined;
   isError: boolean;
   refetch: () => unknown;

@@ -1,5 +1,5 @@
 import type { PauseInterval } from '../schedule';
-import { type CalendarDate, type EpochMs, toInstant } from '../time';
+import { type CalendarDate, type EpochMs, getDayStart } from '../time';
 
 interface PauseDates {
   /** The first paused date. Null starts the pause at `now`. */
@@ -14,9 +14,8 @@ export function toPauseInterval(
   { fromDate, resumeDate, timeZone }: PauseDates,
   now: EpochMs,
 ): PauseInterval | null {
-  const getDayStart = (date: CalendarDate): EpochMs => toInstant({ date, time: '00:00' }, timeZone);
   // The device's today may not have started in `timeZone`.
-  const from = fromDate === null ? now : Math.min(now, getDayStart(fromDate));
-  const until = resumeDate === null ? null : getDayStart(resumeDate);
+  const from = fromDate === null ? now : Math.min(now, getDayStart(fromDate, timeZone));
+  const until = resumeDate === null ? null : getDayStart(resumeDate, timeZone);
   return until === null || until > from ? { from, until } : null;
 }

@@ -2,6 +2,7 @@ import { listOutcomes, type Outcome } from '@drawline/core/adherence';
 import type { CourseTimeline } from '@drawline/core/schedule';
 import { addDays, type EpochMs, getDayStart } from '@drawline/core/time';
 import { useQueries, type UseQueryResult } from '@tanstack/react-query';
+import type { QueryResult } from '../combine-queries';
 import { useCurrentTime } from '../current-time';
 import { toQueryOptions, useDatabase, useDatabaseQuery } from '../database/hooks';
 import { useStack } from '../vials/hooks';
@@ -15,12 +16,6 @@ export interface GradedCourse extends NamedCourse {
   outcomes: readonly Outcome[];
 }
 
-interface GradedCoursesQuery {
-  data: GradedCourse[] | undefined;
-  isError: boolean;
-  refetch: () => void;
-}
-
 const outcomeCache = new WeakMap<CourseTimeline, { endAt: EpochMs; outcomes: Outcome[] }>();
 
 function getCachedOutcomes(timeline: CourseTimeline, endAt: EpochMs): Outcome[] {
@@ -32,7 +27,7 @@ function getCachedOutcomes(timeline: CourseTimeline, endAt: EpochMs): Outcome[] 
 }
 
 /** Reads the whole history of every course. It starts after the stack has loaded, so as not to delay it. */
-export function useGradedCourses(): GradedCoursesQuery {
+export function useGradedCourses(): QueryResult<GradedCourse[]> {
   const database = useDatabase();
   const { today, timeZone } = useCurrentTime();
   const stackQuery = useStack();

@@ -1,5 +1,5 @@
 import { getFirstVisibleDate, getTier, type Tier } from '@drawline/core/plans';
-import { type CalendarDate, type EpochMs, toInstant } from '@drawline/core/time';
+import { type CalendarDate, type EpochMs, getDayStart } from '@drawline/core/time';
 import { useMemo } from 'react';
 import { useCurrentTime } from '../current-time';
 import { useSettings } from '../settings/hooks';
@@ -20,6 +20,6 @@ export function useHistoryLimit(): HistoryLimit | null {
   return useMemo(() => {
     const date = getFirstVisibleDate(tier, today);
     if (date === null) return null;
-    return { firstVisibleDate: date, firstVisibleAt: toInstant({ date, time: '00:00' }, timeZone) };
+    return { firstVisibleDate: date, firstVisibleAt: getDayStart(date, timeZone) };
   }, [tier, today, timeZone]);
 }

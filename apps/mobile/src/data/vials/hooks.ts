@@ -1,7 +1,8 @@
 import type { Vial } from '@drawline/core/records';
-import { toInstant } from '@drawline/core/time';
+import { getDayStart } from '@drawline/core/time';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import type { QueryResult } from '../combine-queries';
 import { useCurrentTime } from '../current-time';
 import { useDatabaseQuery } from '../database/hooks';
 import { useSettings } from '../settings/hooks';
@@ -14,17 +15,11 @@ import {
   type VialSummary,
 } from './vial-summary';
 
-interface DerivedQuery<Data> {
-  data: Data | undefined;
-  isError: boolean;
-  refetch: () => unknown;
-}
-
 /** Reads the records once a day and after each change, and derives the stack again each minute. */
-export function useStack(): DerivedQuery<Stack> {
+export function useStack(): QueryResult<Stack> {
   const currentTime = useCurrentTime();
   const settings = useSettings();
-  const dayStart = toInstant({ date: currentTime.today, time: '00:00' }, currentTime.timeZone);
+  const dayStart = getDayStart(currentTime.today, currentTime.timeZone);
   const query = useDatabaseQuery({
     key: ['stack', dayStart],
     topics: STACK_TOPICS,
@@ -39,7 +34,7 @@ export function useStack(): DerivedQuery<Stack> {
 }
 
 /** The data is null for an unknown `vialId`. */
-export function useVialSummary(vialId: string): DerivedQuery<VialSummary | null> {
+export function useVialSummary(vialId: string): QueryResult<VialSummary | null> {
   const { today } = useCurrentTime();
   const query = useDatabaseQuery({
     key: ['stored-vial', vialId],

@@ -1,6 +1,6 @@
 import { FREE_HISTORY_DAYS } from '@drawline/core/plans';
 import type { WeightEntry } from '@drawline/core/records';
-import { addDays, toInstant } from '@drawline/core/time';
+import { addDays, getDayStart } from '@drawline/core/time';
 import { formatWeight, formatWeightChange } from '@drawline/core/weight';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
@@ -29,10 +29,7 @@ export function WeightTrendCard({ latestEntry }: { latestEntry: WeightEntry }): 
   const maxDayCount = useHistoryLimit() === null ? Infinity : FREE_HISTORY_DAYS;
   const [selectedDayCount, setSelectedDayCount] = useState(FREE_HISTORY_DAYS);
   const dayCount = Math.min(selectedDayCount, maxDayCount);
-  const since =
-    dayCount === Infinity
-      ? 0
-      : toInstant({ date: addDays(today, 1 - dayCount), time: '00:00' }, timeZone);
+  const since = dayCount === Infinity ? 0 : getDayStart(addDays(today, 1 - dayCount), timeZone);
   const samplesQuery = useDatabaseQuery({
     key: ['weight-samples', since],
     topics: ['weightEntry'],
