@@ -65,7 +65,7 @@ test('one tap logs a due dose at the site that the card shows', async ({ app }) 
   await app.launchApp({ plan: 'lifetime', records: buildMixedStack() });
   await expect(getHomeCard(app)).toContainText('Site: Abdomen, lower right');
   await app.pressButton(LOG_BUTTON_NAME);
-  await expect(getHomeCard(app)).toContainText(/08:00 taken.*20:00 due/);
+  await expect(getHomeCard(app)).toContainText(/08:00 taken.*20:00 upcoming/);
   expect((await readDoseLogs(app)).at(-1)).toMatchObject({ siteId: 'abd-right-lower' });
 });
 
@@ -107,9 +107,9 @@ test('last night’s dose stays after midnight until its six hours end', async (
     records: [buildStartedCourse({ schedule: { times: ['22:00'] } })],
   });
   await app.setTime('2027-02-02T00:05:00-05:00');
-  await expect(getHomeCard(app)).toContainText(/Yesterday\s*22:00 due\s*Today\s*22:00 due/);
+  await expect(getHomeCard(app)).toContainText(/Yesterday\s*22:00 due\s*Today\s*22:00 upcoming/);
   await app.setTime('2027-02-02T04:01:00-05:00');
-  await expect(getHomeCard(app).getByText('22:00 due')).toHaveCount(1);
+  await expect(getHomeCard(app).getByText('22:00 due')).toBeHidden();
 });
 
 test('Resume makes the dose of a paused course due again', async ({ app }) => {

@@ -1,5 +1,5 @@
 import { type GradedOccurrence, isWithinTolerance } from '@drawline/core/schedule';
-import { DAY_MS, type EpochMs } from '@drawline/core/time';
+import type { EpochMs } from '@drawline/core/time';
 import { upperFirst } from 'es-toolkit/string';
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
@@ -35,7 +35,8 @@ function getOccurrenceStatus(
       return { text: 'missed', tone: 'danger', icon: X };
     case 'open':
       if (at <= now) return { text: 'due', tone: 'brand' };
-      return { text: at - now < DAY_MS ? 'due' : 'upcoming', tone: 'neutral' };
+      // Tonight's dose must not read as last night's, which can have the same time.
+      return { text: isWithinTolerance(at, now) ? 'due' : 'upcoming', tone: 'neutral' };
     case 'excused':
       if (log) return { text: 'taken', tone: 'neutral', icon: Check };
       if (isPaused) return { text: 'paused', tone: 'neutral', icon: Pause };
