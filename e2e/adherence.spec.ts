@@ -97,6 +97,20 @@ test('deleting a dose makes its day missed', async ({ app, page }) => {
   await expect(getDay(page, '1 February')).toHaveAccessibleName(/Missed$/);
 });
 
+test('a delay ignores the seconds of the log', async ({ app }) => {
+  const records = buildLoggedCourse('Peptide A', DEFAULT_DATE, 1);
+  const doseLog = [
+    {
+      ...records.doseLog[0],
+      scheduledFor: Date.parse('2027-02-01T08:00:00-05:00'),
+      takenAt: Date.parse('2027-02-01T15:00:30-05:00'),
+    },
+  ];
+  await app.launchApp({ now: NOW, records: [{ ...records, doseLog }], route: '/adherence' });
+  await getDay(app.page, '1 February').click();
+  await expect(app.getButton(/^Peptide A 08:00 7 h late/)).toBeVisible();
+});
+
 test('editing a dose to 7 h after its time makes it late', async ({ app }) => {
   await launchWithMissedDose(app);
   await openDose(app, '1 February');

@@ -1,6 +1,6 @@
 import type { CalendarDose } from '@drawline/core/adherence';
-import { getUtcOffsetMs, MINUTE_MS } from '@drawline/core/time';
-import { formatDuration } from '../../ui/format/counts';
+import { getUtcOffsetMs } from '@drawline/core/time';
+import { describeTiming } from '../../parts/dose/counts-as-text';
 import { formatTimeZone } from '../../ui/format/time-zones';
 
 /** Returns text such as "New York time" when the dose's clock differs from the device's. */
@@ -12,11 +12,10 @@ export function describeZone(
   return `${formatTimeZone(timeZone)} time`;
 }
 
-/** Returns text such as "7 h late". It rounds up, so that a late dose never reads as exactly 6 h. */
+/** Returns text such as "7 h late", or null unless the dose is late or early. */
 export function describeDelay({ at, occurrence, log }: CalendarDose): string | null {
   if (!log || (occurrence?.state !== 'late' && occurrence?.state !== 'early')) return null;
-  const distanceMs = Math.ceil(Math.abs(log.takenAt - at) / MINUTE_MS) * MINUTE_MS;
-  return `${formatDuration(distanceMs)} ${occurrence.state}`;
+  return describeTiming(at, log.takenAt);
 }
 
 /** Returns one sentence on how the dose counts. */
