@@ -50,6 +50,13 @@ test('an ambiguous dose has no result until a reading is chosen', async ({ app }
   await expect(getFigure(app)).toHaveText('40 units');
 });
 
+test('both readings of an ambiguous dose share one row', async ({ app }) => {
+  await openCalculator(app, { ...EVERYDAY_ENTRY, dose: '1.500' });
+  const thousandsBounds = await app.getButton('1500 mcg').boundingBox();
+  const decimalBounds = await app.getButton('1.5 mcg').boundingBox();
+  expect(decimalBounds.y).toBe(thousandsBounds.y);
+});
+
 test('a free user can apply the water offer of a draw that is too small', async ({ app, page }) => {
   await openCalculator(app, { vial: '10', water: '1.5', dose: '125' });
   await app.pressButton('Use 1.6 mL of water when you mix a new vial');

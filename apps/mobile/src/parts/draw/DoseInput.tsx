@@ -1,9 +1,7 @@
 import { getDoseSpec } from '@drawline/core/amounts';
 import type { DoseUnit } from '@drawline/core/records';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { AmountField, type AmountFieldProps } from '../../ui/fields/AmountField';
-import { Field } from '../../ui/fields/Field';
 import { SegmentedControl, type SegmentOption } from '../../ui/fields/SegmentedControl';
 
 const UNIT_OPTIONS: SegmentOption<DoseUnit>[] = [
@@ -25,10 +23,12 @@ export function DoseInput({
   ...fieldProps
 }: DoseInputProps): ReactElement {
   return (
-    <View className="flex-row gap-3">
-      <AmountField label={label} spec={getDoseSpec(unit)} className="flex-1" {...fieldProps} />
-      <UnitSwitch unit={unit} onUnitChange={onUnitChange} />
-    </View>
+    <AmountField
+      label={label}
+      spec={getDoseSpec(unit)}
+      adjacentControl={<UnitSwitch unit={unit} onUnitChange={onUnitChange} />}
+      {...fieldProps}
+    />
   );
 }
 
@@ -37,13 +37,11 @@ const UnitSwitch = memo(function UnitSwitch({
   onUnitChange,
 }: Pick<DoseInputProps, 'unit' | 'onUnitChange'>): ReactElement {
   return (
-    <Field label="Dose in" className="flex-1">
-      <SegmentedControl
-        accessibilityLabel="Dose unit"
-        options={UNIT_OPTIONS}
-        value={unit}
-        onChange={onUnitChange}
-      />
-    </Field>
+    <SegmentedControl
+      accessibilityLabel="Dose unit"
+      options={UNIT_OPTIONS}
+      value={unit}
+      onChange={onUnitChange}
+    />
   );
 });

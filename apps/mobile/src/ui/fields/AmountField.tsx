@@ -38,15 +38,19 @@ export function AmountField({
         error={hasParseError ? describeAmountError(result, spec) : error}
         {...fieldProps}
       />
-      {result.status === 'ambiguous' &&
-        result.readings.map(({ value, text }) => (
-          <Button
-            key={text}
-            variant="secondary"
-            label={`${formatAmount(value)} ${spec.unit}`}
-            onPress={() => fieldProps.onChangeText(text)}
-          />
-        ))}
+      {result.status === 'ambiguous' && (
+        <View className="flex-row gap-3">
+          {result.readings.map(({ value, text }) => (
+            <Button
+              key={text}
+              variant="secondary"
+              label={`${formatAmount(value)} ${spec.unit}`}
+              className="flex-1"
+              onPress={() => fieldProps.onChangeText(text)}
+            />
+          ))}
+        </View>
+      )}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, type Ref, useState } from 'react';
+import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { Text } from '../Text';
 import { usePalette } from '../theme/hooks';
@@ -8,6 +8,8 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'
   ref?: Ref<TextInput>;
   /** Shown inside the field and appended to its accessible name, as in "Water (mL)". */
   unit?: string;
+  /** Shares the row with the input, so that the error spans both. */
+  adjacentControl?: ReactNode;
 }
 
 export function TextField({
@@ -16,6 +18,7 @@ export function TextField({
   error,
   className,
   unit,
+  adjacentControl,
   onFocus,
   onBlur,
   ...inputProps
@@ -27,30 +30,35 @@ export function TextField({
   const borderColor = error === undefined ? validBorderColor : palette.danger;
   return (
     <Field label={label} hint={hint} error={error} className={className}>
-      <View
-        className={`${CONTROL_CLASS} ${inputProps.readOnly ? 'border-dashed' : ''}`}
-        style={{ borderColor, boxShadow: `0 0 0 ${isFocused ? 1 : 0}px ${borderColor}` }}
-      >
-        <TextInput
-          aria-label={unit === undefined ? label : `${label} (${unit})`}
-          placeholderTextColor={palette.muted}
-          textAlignVertical={inputProps.multiline ? 'top' : 'center'}
-          className={`min-w-0 flex-1 bg-transparent px-0 py-2.5 text-ink web:outline-none ${isNumeric ? 'font-monoStrong text-[18px]' : 'font-sans text-[16px]'} ${inputProps.multiline ? 'max-h-40 min-h-16' : 'min-h-[46px]'}`}
-          onFocus={(event) => {
-            setIsFocused(true);
-            onFocus?.(event);
-          }}
-          onBlur={(event) => {
-            setIsFocused(false);
-            onBlur?.(event);
-          }}
-          {...inputProps}
-        />
-        {unit !== undefined && (
-          <Text aria-hidden variant="caption" color="muted">
-            {unit}
-          </Text>
-        )}
+      <View className="flex-row gap-3">
+        <View className="flex-1">
+          <View
+            className={`${CONTROL_CLASS} ${inputProps.readOnly ? 'border-dashed' : ''}`}
+            style={{ borderColor, boxShadow: `0 0 0 ${isFocused ? 1 : 0}px ${borderColor}` }}
+          >
+            <TextInput
+              aria-label={unit === undefined ? label : `${label} (${unit})`}
+              placeholderTextColor={palette.muted}
+              textAlignVertical={inputProps.multiline ? 'top' : 'center'}
+              className={`min-w-0 flex-1 bg-transparent px-0 py-2.5 text-ink web:outline-none ${isNumeric ? 'font-monoStrong text-[18px]' : 'font-sans text-[16px]'} ${inputProps.multiline ? 'max-h-40 min-h-16' : 'min-h-[46px]'}`}
+              onFocus={(event) => {
+                setIsFocused(true);
+                onFocus?.(event);
+              }}
+              onBlur={(event) => {
+                setIsFocused(false);
+                onBlur?.(event);
+              }}
+              {...inputProps}
+            />
+            {unit !== undefined && (
+              <Text aria-hidden variant="caption" color="muted">
+                {unit}
+              </Text>
+            )}
+          </View>
+        </View>
+        {adjacentControl !== undefined && <View className="flex-1">{adjacentControl}</View>}
       </View>
     </Field>
   );
