@@ -84,3 +84,13 @@ test("a schedule in another zone is previewed in the phone's time", async ({ app
   await expect(app.getText('This schedule is in Tokyo time.')).toBeVisible();
   await expect(getNextDoses(app).first()).toHaveText('Today18:00');
 });
+
+test.describe('in a German locale', () => {
+  test.use({ locale: 'de-DE' });
+
+  test('the schedule’s sentence has English weekdays', async ({ app }) => {
+    await app.launchApp({ route: '/vial/new' });
+    await fillVialForm(app, { scheduleType: 'Weekly', weekdays: ['Monday', 'Thursday'] });
+    await expect(app.getText('Every Monday and Thursday at 08:00')).toBeVisible();
+  });
+});

@@ -107,8 +107,8 @@ function WeekdayField({
               <Chip
                 key={weekday}
                 role="checkbox"
-                label={formatWeekday(weekday, 'weekdayShort')}
-                accessibilityLabel={formatWeekday(weekday, 'weekdayLong')}
+                label={formatWeekday(weekday, 'short')}
+                accessibilityLabel={formatWeekday(weekday, 'long')}
                 isSelected={weekdays.includes(weekday)}
                 onPress={() => onChange({ weekdays: xor(weekdays, [weekday]).sort() })}
                 className="w-11 grow"

@@ -11,7 +11,7 @@ function formatList(items: readonly string[]): string {
 function describeDays({ type, intervalDays, weekdays, daysOn, daysOff }: ScheduleRule): string {
   if (type === 'daily' || intervalDays === 1) return 'Every day';
   if (type === 'everyNDays') return `Every ${intervalDays} days`;
-  const weekdaysText = formatList((weekdays ?? []).map((day) => formatWeekday(day, 'weekdayLong')));
+  const weekdaysText = formatList((weekdays ?? []).map((day) => formatWeekday(day, 'long')));
   if (daysOn === null || daysOff === null) return `Every ${weekdaysText}`;
   const cycleText = `${formatCount(daysOn, 'day')} on and ${formatCount(daysOff, 'day')} off,`;
   return weekdays === null ? cycleText : `${cycleText} only on ${weekdaysText},`;

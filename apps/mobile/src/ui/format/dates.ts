@@ -26,8 +26,6 @@ const FORMAT_OPTIONS = {
   weekdayDayMonth: { weekday: 'short', day: 'numeric', month: 'short' },
   full: { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' },
   monthYear: { month: 'long', year: 'numeric' },
-  weekdayLong: { weekday: 'long' },
-  weekdayShort: { weekday: 'short' },
   weekdayNarrow: { weekday: 'narrow' },
   time: { hour: uses24hourClock ? '2-digit' : 'numeric', minute: '2-digit' },
   hour: { hour: 'numeric' },
@@ -53,11 +51,14 @@ export function formatDate(
   return getFormatter(formatName).format(Date.parse(date));
 }
 
-export function formatWeekday(
-  isoWeekday: number,
-  formatName: 'weekdayLong' | 'weekdayShort' | 'weekdayNarrow',
-): string {
-  return formatDate(addDays(A_MONDAY, isoWeekday - 1), formatName);
+const getWeekdayFormatter = memoize(
+  (weekday: 'long' | 'short'): Intl.DateTimeFormat =>
+    new Intl.DateTimeFormat('en', { weekday, timeZone: 'UTC' }),
+);
+
+/** Returns the English name in every locale, because it appears in English sentences. */
+export function formatWeekday(isoWeekday: number, width: 'long' | 'short'): string {
+  return getWeekdayFormatter(width).format(Date.parse(addDays(A_MONDAY, isoWeekday - 1)));
 }
 
 export function formatClockTime(time: ClockTime): string {
