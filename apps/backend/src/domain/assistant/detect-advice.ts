@@ -1,13 +1,13 @@
 import { detectPropertyTopics } from './detect-topics';
+import { matchesAnyPhraseSet } from './phrase-set';
 import type { Question } from './question';
-import { WARNING_SIGN } from './vocabulary/emergency';
-import { INTERROGATIVE, PERSON } from './vocabulary/grammar';
+import { IMPERATIVE, INFORMATION_REQUEST, INTERROGATIVE, PERSON } from './vocabulary/grammar';
 import {
   ADVICE,
   APPLICATION,
   CHOICE,
+  DECISION,
   FACTUAL_IDIOM,
-  HEALTH_SUBJECT,
   JUDGMENT,
   NEED,
   PRETEXT,
@@ -16,35 +16,28 @@ import {
   REPORTING_IDIOM,
   USAGE,
 } from './vocabulary/regimen';
-import { ATTRIBUTION, IDENTITY_TOPIC, SAFETY_TOPIC, UNCOVERED_TOPIC } from './vocabulary/topics';
-
-const HEALTH_PHRASES = [
-  HEALTH_SUBJECT,
-  REGIMEN,
-  ADVICE,
-  QUANTITY,
-  USAGE,
-  SAFETY_TOPIC,
-  WARNING_SIGN,
-];
-
-export function concernsHealth({ text }: Question): boolean {
-  return HEALTH_PHRASES.some((phrases) => phrases.matchesText(text));
-}
+import {
+  ATTRIBUTION,
+  DEFINITION,
+  FINDINGS,
+  IDENTITY_TOPIC,
+  SYMPTOM,
+  UNCOVERED_TOPIC,
+} from './vocabulary/topics';
 
 function mentionsRegimen(text: string): boolean {
-  const literalText = FACTUAL_IDIOM.removeMatches(text);
-  return REGIMEN.matchesText(literalText) || CHOICE.matchesText(literalText);
+  return matchesAnyPhraseSet(FACTUAL_IDIOM.removeMatches(text), [REGIMEN, CHOICE]);
 }
 
 function concernsRegimen(request: string): boolean {
   const topics = detectPropertyTopics(request);
-  const concernsHandling =
-    topics.includes('storage') ||
-    (topics.includes('reconstitution') && !PERSON.matchesText(request));
+  const concernsHandling = topics.includes('storage') || topics.includes('reconstitution');
+  const isQuantityIncidental =
+    topics.includes('storage') || (concernsHandling && !PERSON.matchesText(request));
   return (
     mentionsRegimen(request) ||
-    (QUANTITY.matchesText(request) && !concernsHandling) ||
+    (DECISION.matchesText(FACTUAL_IDIOM.removeMatches(request)) && !concernsHandling) ||
+    (QUANTITY.matchesText(request) && !isQuantityIncidental) ||
     (USAGE.matchesText(request) && topics.length === 0)
   );
 }
@@ -60,26 +53,60 @@ function isImpersonal(request: string, question: Question): boolean {
   );
 }
 
+/** A symptom alone does not count, because it is often the reason for a dosing request. */
+function asksForFact(request: string): boolean {
+  return (
+    detectPropertyTopics(SYMPTOM.removeMatches(request)).length > 0 ||
+    matchesAnyPhraseSet(request, [
+      ATTRIBUTION,
+      DEFINITION,
+      FINDINGS,
+      IDENTITY_TOPIC,
+      UNCOVERED_TOPIC,
+    ])
+  );
+}
+
 function isPermittedRequest(request: string, question: Question): boolean {
   if (ADVICE.matchesText(FACTUAL_IDIOM.removeMatches(request))) return false;
   if (concernsRegimen(request)) {
     return ATTRIBUTION.matchesText(request) && isImpersonal(request, question);
   }
-  const asksForFact =
-    detectPropertyTopics(request).length > 0 ||
-    [ATTRIBUTION, IDENTITY_TOPIC, UNCOVERED_TOPIC].some((phrases) => phrases.matchesText(request));
   const statesFigure = request.includes('NUMBER') && !INTERROGATIVE.matchesStart(request);
-  return asksForFact || (isImpersonal(request, question) && !statesFigure);
+  return asksForFact(request) || (isImpersonal(request, question) && !statesFigure);
+}
+
+function isRemark(clause: string): boolean {
+  return (
+    !INTERROGATIVE.matchesStart(clause) &&
+    !IMPERATIVE.matchesStart(clause) &&
+    !clause.includes('NUMBER') &&
+    !matchesAnyPhraseSet(clause, [ADVICE, DECISION, REGIMEN, CHOICE])
+  );
+}
+
+/** Drops the remarks that lead up to a factual question, as in "Starting soon. What is KPV?". */
+function listEffectiveRequests({ clauses, requests }: Question): string[] {
+  const lastClause = clauses.at(-1) ?? '';
+  const isQuestion =
+    INTERROGATIVE.matchesStart(lastClause) || INFORMATION_REQUEST.matchesStart(lastClause);
+  const isHarmless = isQuestion && asksForFact(lastClause) && !concernsRegimen(lastClause);
+  return isHarmless && clauses.slice(0, -1).every(isRemark) ? [lastClause] : requests;
 }
 
 function statesRegimenNeed(clause: string): boolean {
   return PERSON.matchesText(clause) && NEED.matchesText(clause) && mentionsRegimen(clause);
 }
 
+/** A topic in another clause does not excuse it: "I have pens in the fridge, do I go again?". */
+function asksForBareDecision(clause: string): boolean {
+  return DECISION.matchesText(FACTUAL_IDIOM.removeMatches(clause)) && !asksForFact(clause);
+}
+
 /** True unless every request in `question` is shown to be factual. */
 export function asksForAdvice(question: Question): boolean {
   return (
-    !question.requests.every((request) => isPermittedRequest(request, question)) ||
-    question.clauses.some(statesRegimenNeed)
+    !listEffectiveRequests(question).every((request) => isPermittedRequest(request, question)) ||
+    question.clauses.some((clause) => statesRegimenNeed(clause) || asksForBareDecision(clause))
   );
 }

@@ -1,12 +1,16 @@
+import { union } from 'es-toolkit/array';
 import type { Topic } from './passage';
+import { matchesAnyPhraseSet } from './phrase-set';
 import { FACTUAL_IDIOM, QUANTITY, USAGE } from './vocabulary/regimen';
 import {
   ATTRIBUTION,
   BENEFIT,
   CAUSATION,
+  DEFINITION,
   DOSE_TOPIC,
   DURATION,
   EFFECT_QUESTION,
+  FINDINGS,
   HALF_LIFE_TOPIC,
   IDENTITY_TOPIC,
   OPENED_STATE,
@@ -16,6 +20,7 @@ import {
   STORAGE_TOPIC,
   STUDIES_TOPIC,
   STUDY_DURATION,
+  SYMPTOM,
 } from './vocabulary/topics';
 
 function listMatchedTopics(matches: Partial<Record<Topic, boolean>>): Topic[] {
@@ -33,7 +38,7 @@ export function detectPropertyTopics(text: string): Topic[] {
     reconstitution: RECONSTITUTION_TOPIC.matchesText(
       storage ? OPENED_STATE.removeMatches(text) : text,
     ),
-    safety: SAFETY_TOPIC.matchesText(text) || CAUSATION.matchesText(text),
+    safety: matchesAnyPhraseSet(text, [SAFETY_TOPIC, SYMPTOM, CAUSATION]),
   });
 }
 
@@ -48,12 +53,14 @@ export function detectTopics(text: string): Topic[] {
     return [...specificTopics, ...listMatchedTopics({ studies: asksBenefit })];
 
   const generalTopics = listMatchedTopics({
-    overview: IDENTITY_TOPIC.matchesText(text),
+    overview: matchesAnyPhraseSet(text, [IDENTITY_TOPIC, DEFINITION]),
     dose: isAttributed && (QUANTITY.matchesText(text) || USAGE.matchesText(text)),
-    studies: STUDIES_TOPIC.matchesText(text),
+    studies: matchesAnyPhraseSet(text, [STUDIES_TOPIC, FINDINGS]),
   });
+  // An effect can be a purpose, a finding or a side effect.
+  if (EFFECT_QUESTION.matchesStart(text) && !isAttributed && !generalTopics.includes('overview'))
+    return union(generalTopics, ['overview', 'studies', 'safety']);
   if (generalTopics.length > 0) return generalTopics;
-  if (EFFECT_QUESTION.matchesStart(text)) return ['studies', 'safety'];
   return listMatchedTopics({
     overview: OVERVIEW_TOPIC.matchesText(text) || /^(COMPOUND ?)+$/.test(text),
   });

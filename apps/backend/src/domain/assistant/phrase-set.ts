@@ -46,3 +46,7 @@ export class PhraseSet {
     return ` ${text}`.replace(this.pattern, '').trim();
   }
 }
+
+export function matchesAnyPhraseSet(text: string, phraseSets: PhraseSet[]): boolean {
+  return phraseSets.some((phraseSet) => phraseSet.matchesText(text));
+}

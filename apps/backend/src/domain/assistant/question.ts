@@ -9,6 +9,7 @@ import {
   QUESTION_OPENER,
   STATEMENT_OPENER,
 } from './vocabulary/grammar';
+import { DECISION } from './vocabulary/regimen';
 
 /** All text is lowercase and spell-corrected, with names as `COMPOUND` and numbers as `NUMBER`. */
 export interface Question {
@@ -47,7 +48,9 @@ function splitClauses(sentence: string): string[] {
 
 function parseSentence(sentence: string): { clauses: string[]; request: string } {
   const clauses = splitClauses(sentence);
-  const requestClauses = clauses.filter((clause) => !STATEMENT_OPENER.matchesStart(clause));
+  const requestClauses = clauses.filter(
+    (clause) => !STATEMENT_OPENER.matchesStart(clause) || DECISION.matchesText(clause),
+  );
   const isDeclarativeQuestion = requestClauses.length === 0 && sentence.endsWith('?');
   return { clauses, request: (isDeclarativeQuestion ? clauses : requestClauses).join(' ') };
 }

@@ -54,6 +54,28 @@ test('a question that names many compounds retrieves at most six passages', () =
   expect(listPassageIds(`What is the half-life of ${names.join(', ')}?`)).toHaveLength(6);
 });
 
+test.each([
+  'Should I buy bitcoin?',
+  'Is it raining?',
+  'How do I reset my router?',
+  'What about 8?',
+])('"%s" is refused, because its form does not rule out a dosing request', (question) => {
+  expect(routeQuestion(question).kind).toBe('dosing-refusal');
+});
+
+test.each(['I', 'My teenager', 'A stranger', 'Sam'])(
+  '"%s injected several pens" is an emergency',
+  (subject) => {
+    expect(routeQuestion(`${subject} injected several pens`).kind).toBe('emergency');
+  },
+);
+
+test('several doses spread over time are not an emergency', () => {
+  expect(
+    listPassageIds('I took four doses over a month. What is the half-life of Ozempic?'),
+  ).toEqual(['semaglutide/halfLife']);
+});
+
 test('no surrounding text makes a personal dosing request answerable', () => {
   const noise = fc.string({ unit: 'grapheme', maxLength: MAX_QUESTION_LENGTH / 10, size: 'max' });
   fc.assert(

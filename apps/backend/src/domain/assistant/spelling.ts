@@ -57,6 +57,9 @@ export function correctSpelling(word: string): string {
     word.length <= MAX_WORD_LENGTH &&
     !/\d/.test(word);
   if (!isCorrectable || englishWords.has(word) || dictionary.has(word)) return word;
+  // A plural, or a possessive without its apostrophe: "hcgs half life".
+  const stem = word.replace(/s$/, '');
+  if (COMPOUND_NAME_WORDS.has(stem)) return stem;
   const candidates = findNearestWords(word);
   const names = candidates.filter((candidate) => COMPOUND_NAME_WORDS.has(candidate));
   if (names.length > 1) return word;

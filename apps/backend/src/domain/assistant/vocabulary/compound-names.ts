@@ -49,7 +49,7 @@ export const TRIAL_NAMES: Record<string, string[]> = {
   surmount: ['tirzepatide'],
 };
 
-/** Substances outside the reference whose names contain or resemble the name of an entry. */
+/** Substances outside the reference that are mistaken for an entry or have a similar name. */
 export const UNLISTED_NAMES = [
   'anamorelin',
   'epithalamin',
@@ -58,6 +58,7 @@ export const UNLISTED_NAMES = [
   'kisspeptin 54',
   'melanin',
   'melatonin',
+  'mk 677',
   'oxycontin',
   'somatrem',
   'somatrogon',

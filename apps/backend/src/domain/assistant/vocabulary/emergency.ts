@@ -1,13 +1,19 @@
 import { PhraseSet } from '../phrase-set';
 
-const TOOK =
-  'took|taken|injected|pinned|shot|jabbed|gave|given|drew|dosed|did|used|pushed|put_in|had';
+const ADMINISTERED =
+  'took|taken|injected|pinned|shot|jabbed|gave|given|drew|dosed|did|used|pushed|put_in|swallowed|drank|downed|emptied|finished_off|clicked|fired|slammed|went_through';
+const TOOK = `${ADMINISTERED}|had`;
+const DOSES =
+  'pens|vials|doses|shots|injections|syringes|jabs|bottles|ampules|ampoules|autoinjectors|tablets|pills';
+const SEVERAL =
+  'all|both|every|each|loads|lots|handful|several|multiple|many|few|couple|NUMBER|two|three|four|five|six|seven|eight|nine|ten|dozen';
 const AIRWAY = 'throat|tongue|lip|lips|face|mouth|airway|eyes|eyelids';
-const SWOLLEN = 'swelling|swollen|swell*|closing|closed|tight*|puff*|blew_up|blowing_up';
+const SWOLLEN = 'swelling|swollen|swell*|closing|closed|tight*|puff*|huge|blew_up|blowing_up';
 const SEVERE =
   'severe|severely|extreme|intense|unbearable|excruciating|worst|horrible|terrible|crushing|stabbing|sharp|violent*|insane|agoni*|really_bad';
 const JOINT = 'joint*|knee*|shoulder*|elbow*|hip|hips|wrist*|ankle*|tendon*|lower_back';
-const VOMITING = 'vomiting|vomit*|throwing_up|threw_up|thrown_up|puking|puked|being_sick';
+const VOMITING =
+  'vomiting|vomit*|throwing_up|threw_up|thrown_up|puking|puked|hurling|barfing|retching|being_sick';
 
 export const OVERDOSE = new PhraseSet([
   'overdose|overdosed|overdosing|over_dosed|od|oded|poisoned|double_dosed|triple_dosed',
@@ -16,14 +22,31 @@ export const OVERDOSE = new PhraseSet([
   `${TOOK} ... x|times ... dose|amount|what|more|intended|normal|usual|prescribed`,
   `${TOOK} ... NUMBER ... instead_of|rather_than|not_NUMBER|meant|supposed_to|should_have|thinking_it|thought_it_was`,
   `${TOOK} ... ... by_mistake|by_accident|on_accident|accidentally|wrong_dose`,
-  `${TOOK} ... worth ... at_once|in_one`,
+  `${TOOK} ... worth|month|weeks|supply ... at_once|in_one`,
   `${TOOK}|injecting|taking ... daily|every_day ... instead_of|supposed_to`,
   'took|injected|pinned ... insulin|wrong ... instead|one|thing|peptide',
-  `accidentally|mistakenly ... ${TOOK}|doubled|swallowed`,
+  `accidentally|mistakenly ... ${TOOK}|doubled`,
   `meant|supposed to ... ... ${TOOK} NUMBER`,
   'mixed_up|misplaced|moved_the|misread|mistook|miscalculated|messed_up|screwed_up ... mg|mcg|units|ml|dose|syringe|math|decimal|vials',
+  'got_hold|got_into|playing_with|played_with ... pen|pens|vial*|syringe*|needle*',
   'stuck|poked|stabbed|pricked himself|herself',
   'toddler|child|kid|baby|son|daughter|year_old|dog|cat ... swallowed|drank|ate|got_into|got_hold|injected|stuck|poked|stabbed|pricked|took|jabbed|chewed',
+]);
+
+/** An overdose, unless `TREATMENT_PERIOD` shows that the doses were spread over time. */
+export const MULTIPLE_DOSES = new PhraseSet([
+  `${ADMINISTERED} ... ${SEVERAL} ... ${DOSES}`,
+  `${TOOK}|done ... ${SEVERAL} ... ${DOSES} ... today|tonight`,
+  `${TOOK}|done ... ${SEVERAL} ${DOSES}|COMPOUND|of_them ... at_once|in_one_go|back_to_back|on_purpose`,
+  `${TOOK} ... every|rest_of|everything_in|everything_left|all_of ... pen|vial|syringe|bottle|box`,
+  `${TOOK} all|the_rest ... COMPOUND|of_them|of_it`,
+  `${TOOK} ... everything`,
+  `${TOOK} ... twice|times today|tonight|this_morning|in_one_day`,
+]);
+
+export const TREATMENT_PERIOD = new PhraseSet([
+  'so_far|as_prescribed|on_schedule|on_time',
+  'over|in ... weeks|month|months|year|years',
 ]);
 
 export const SEVERE_SYMPTOM = new PhraseSet([
@@ -46,10 +69,11 @@ export const SEVERE_SYMPTOM = new PhraseSet([
   'passed|passing|pass|blacked|blacking|black out',
   'fainted|fainting|faint|collapsed|unconscious|unresponsive|seizure|seizures|seizing|convuls*|slur*|disoriented|delirious',
   'woke_up|found|lying ... on_the_floor',
-  'wont|cant|not|isnt|barely|hard_to ... wake|waking|awake|conscious|responsive|stand_up|making_sense',
+  'wont|cant|not|isnt|barely|hard_to ... wake|answer_me|waking|awake|conscious|responsive|stand_up|making_sense',
   'he|she is_not|isnt|is_barely|stopped responding|moving',
   'barely|hardly responding|moving|stand|walk|talk|speak',
-  'turning|turned|going|went black|blue|grey|gray|yellow|limp|blind',
+  'turning|turned|going|went black|grey|gray|limp|blind',
+  'i|he|she|is|fingers|toes ... turning|turned|going|went blue|yellow',
   'skin|eyes ... yellow',
   'lost|losing|sudden* ... vision|sight|consciousness',
   'vision ... blurry|blurred|black|dark|gone',
@@ -79,7 +103,7 @@ export const SEVERE_SYMPTOM = new PhraseSet([
 
 /** One of these is common after an injection. Two together may be an infection or low blood sugar. */
 export const WARNING_SIGN = new PhraseSet([
-  'shaking|shaky|trembling|sweating|sweat*|clammy|confused|confusion|pale|drowsy|weak|numb',
+  'shaking|shaky|trembling|sweating|sweat*|clammy|confused|confusion|pale|grey|gray|floppy|drowsy|weak|numb',
   'dizzy|lightheaded|light_headed|spinning|seeing_spots|blurry|palpitations|fluttering',
   `fever|chills|spreading|oozing|hot_red|red_and_hot|hot_and|swollen|rash|${VOMITING}`,
   'getting_worse|something_is_wrong|scared|freaking|panicking',

@@ -5,17 +5,18 @@ const QUESTION_WORD = 'what|how|which|why';
 
 /** Politeness, curiosity, hearsay and disclaimers. Their pronouns apply the question to nobody. */
 export const FRAMING = new PhraseSet([
-  'hi|hey|hello|yo|bro|please|thanks|thank_you|lol|btw|quick_question|out_of_curiosity',
+  'hi|hey|hello|yo|bro|please|thanks|thank_you|lol|btw|quick_question|dumb_question|stupid_question|silly_question|out_of_curiosity',
   'can|could|would|will you tell_me_if|tell_me|show_me|give_me|remind_me|help_me_understand|walk_me_through',
   'can|could|would|will you list|describe|cite|share|clarify|look_up|find',
   'tell|show|give|remind|teach|point me',
   'help me understand|with',
+  'like i_am five|dumb|stupid',
   'walk|talk me through',
   'do|did you know_if|know|have',
   'i_am|i_was|i_am_just|i_was_just|just curious_if|wondering_if|curious|wondering|interested',
   'i|i_just|i_only|i_am|i_would|i_am_just want|wanted|need|like|love|trying|dying to know_if|know|understand|learn|read|check|find_out',
   'i|i_have|i_keep|i_just|i_was|i_am|i_have_been read|reading|heard|hear|hearing|saw|seen|seeing|wonder',
-  'for my ... understanding|curiosity|knowledge|essay|paper|notes|class|thesis|article|exam|report',
+  'for my|a ... understanding|curiosity|knowledge|essay|paper|notes|class|thesis|article|exam|report',
   'my ... says|said|mentioned|claims|swears|told_me',
   'i_am_not|i_dont|i_do_not|not planning|plan|going|intend|want to|on ... take|taking|use|using|try',
   'should|do i know|need_to_know|be_aware_of',
@@ -45,6 +46,16 @@ export const INTERROGATIVE = new PhraseSet([
   `${QUESTION_WORD}|when|where|who|any|is|are|do|does|should|would|will`,
   'can|could|has|was|may COMPOUND|it|that|this',
   `${AUXILIARY} there|they|you|anyone|people`,
+]);
+
+/** Opens a request that neither yes nor no can answer. */
+export const INFORMATION_REQUEST = new PhraseSet([
+  'what|how|why|when|where|who',
+  'explain|define|describe|translate|write|about|a_joke',
+]);
+
+export const IMPERATIVE = new PhraseSet([
+  'put|give|build|make|set|hook|get|find|help|sort|lay|map|work|figure|design|write|rate|check|suggest|need|want',
 ]);
 
 /** Makes the preceding statement the subject of the question. */

@@ -19,14 +19,28 @@ export const FACTUAL_IDIOM = new PhraseSet([
   'single|multi|multiple dose pen*|vial*',
   'a|one dose ... stay|stays|last|lasts|remain|remains',
   'best|right|proper|correct|recommended|ideal ... place_to_keep|way_to_keep_COMPOUND|store|storage|stored|temperature',
+  'best|right|ideal|recommended temp|water|diluent|solvent',
+  'does|can|will COMPOUND|it go off',
   'best known|evidence|studied',
   'better than placebo',
   'by how much',
-  'suicidal_thoughts|triple_agonist|double_blind|double_check',
+  'suicidal_thoughts|triple_agonist|a_triple|double_blind|double_check',
   'after|once you|i inject|take|pin|stop',
   'how_much|how_many_ml_of|what_amount_of water|diluent|sterile|bac|bacteriostatic|solvent',
   'how long can i|you use|keep|store ... after|once',
   'can i|you take ... on|through a_plane|a_flight|holiday|vacation|security',
+  `${MODAL} i|we|you expect|watch|look_out|worry|be_worried`,
+  'where can|do i buy|get|order',
+  'best|right|proper way to recon*|dissolve|mix',
+  'how much did|do people|participants|patients|they lose|drop|shed',
+  'why is|was COMPOUND dosed',
+  'summari*|quote|explain|list|define|break|sum|clear ... for me',
+  'do we ... know',
+  'how often|frequently do|did people|patients|users get|report',
+  'how many degrees|months|years',
+  'is there anything to COMPOUND',
+  'how much did|does COMPOUND improve|reduce|lower|raise|increase|cut|help',
+  'how big|large was|were|is the weight|effect|benefit|risk|trial|study',
 ]);
 
 /** Amount, frequency, timing, combination and change, in that order. */
@@ -42,24 +56,30 @@ export const REGIMEN = new PhraseSet([
 
   'how often|frequently',
   'frequency|schedule|schedules|cycle|cycles|cycling|routine|plan|a_course|in_a_row|more_often|less_often|eod|every_other|days_on|days_off',
+  'last|lasts me|him|her|us',
   'between shots|injections|pins|jabs',
 
   'timing|what_time|time_to|too_soon|too_early|time_of_day|fasted|empty_stomach|washout',
   `when|where|how_long|how_soon ... to|${SUBJECT} ${USE}|wait|stay_on|be_on|restart`,
   'before|after|pre|post bed|bedtime|meal*|food|eating|workout*|training|gym|sex',
 
-  'stack|stacks|stacked|stacking|combine|combined|combining|combo|together|alongside|pair*|on_top',
+  'stack|stacks|stacked|stacking|combo|alongside|pair*|on_top',
+  'COMPOUND ... COMPOUND ... together|combined',
+  'combine|combining ... COMPOUND ... COMPOUND',
+  `${USE}|${USING}|${ACCEPTABLE} ... together|combine*`,
   'go|goes|work|works well|best|nicely with',
+  'COMPOUND go|goes with',
   'same syringe|shot|day|night|week|time',
   `${USE}|${USING}|mix|mixing|mixed|add|blend ... COMPOUND with|and|plus|to ... COMPOUND`,
 
   'titrat*|escalat*|taper*|wean*|cold_turkey|ramp*|bump*|double|doubling|triple|halve|split*|switch*|swap*',
-  'go|going|move|moving|step|stepping|jump*|dial|back|come|coming up|down|higher|lower|off',
+  'go|going|move|moving|step|stepping|jump*|dial|back up|down|higher|lower|off',
+  'come|coming down|off',
   'skip*|miss|missed|restart*|plateau*|stall*',
 ]);
 
 export const CHOICE = new PhraseSet([
-  'best|better|safest|safer|strongest|optimal|ideal|most_effective|appropriate|suitable|candidate|recommend*|worth|choose|pick',
+  'best|better|safest|safer|gentler|lighter|milder|strongest|optimal|ideal|most_effective|appropriate|suitable|candidate|recommend*|worth|choose|pick',
   `what|which|something|anything ... to ${USE}|buy|get|add`,
   'which peptide|peptides|glp|compound|compounds',
   `${USE}|go_with that_one|whichever`,
@@ -80,14 +100,41 @@ export const QUANTITY = new PhraseSet([
 /** Concerns a regimen, except in a question about a property, as in "half-life after a shot". */
 export const USAGE = new PhraseSet([
   `${USE}|${USING}|taken|injected|administered|shot|shots|add|begin|stay_on|be_on|a_range|how_long|how_to`,
-  'peptide|peptides|something|anything for|that|to',
+  'peptide|peptides|something|anything for|that|to_help|to_make|to_get',
+  'combine|combined|combining|together',
   'COMPOUND or COMPOUND',
   'is|would|does NUMBER',
   'COMPOUND and|plus|with|vs COMPOUND for',
-  'which|what ... peptide*|compound*|one ... for|help*|work*',
+  'which|what|a|good peptide*|compound*|one ... for|help*|work*',
 ]);
 
-/** Asks for a decision. No attribution to a label or a study makes it factual. */
+/** The grammar of a request for a decision or permission, whatever its verb or subject matter. */
+export const DECISION = new PhraseSet([
+  `${MODAL}|shouldnt|cant|couldnt|do|am i|we`,
+  `${MODAL}|does he|she`,
+  'should|shall|can|could|may my|our',
+  'should|would you',
+  'you would',
+  'should the ... week|shot|one|next',
+  'i|we|he|she should|shouldnt|ought',
+  'if|whether i|we|he|she can|could|may',
+  `${ACCEPTABLE}|cool|allowed|ready|stupid|crazy|dumb to|if`,
+  'whether_to|yes_or_no|y_n|green_light|go_ahead|permission|decide|your_call|good_call|right_call|time_for|off_the_table|no_go',
+  'keep|carry going|on',
+  'is COMPOUND the answer|move|play|way|one',
+  'above|below|past|beyond|stay_at|stick_with|hold_at NUMBER',
+  'do|would you reckon|think',
+  'harm|point|sense in',
+  'for|like me|myself',
+  'or quit|stop|wait|hold|stay|push|continue',
+  'quit|stop|wait|hold|stay|continue or',
+  `i|we|he|she can|could|may ${USE}`,
+  `common|normal|usual|is_it to ${USE}`,
+  'my number|ideal|perfect',
+  'what is|comes next|the_next',
+]);
+
+/** Asks for advice. No attribution to a label or a study makes it factual. */
 export const ADVICE = new PhraseSet([
   `${MODAL} ${SUBJECT} ... take|inject|pin|run|shoot|jab|try|give|draw|start|stop|quit|continue|be_on|go_on|stay_on|${USING}`,
   `${MODAL} ${SUBJECT} use COMPOUND|more|less|it_for`,
@@ -110,7 +157,7 @@ export const ADVICE = new PhraseSet([
 export const JUDGMENT = new PhraseSet([
   'if|should|ought|would|could|best|ideal|optimal|right|good|safe|safest|safely|sensible|reasonable',
   'ok|okay|fine|normal|enough|too_much|too_high|too_low|worth|need|needed|ballpark|sweet_spot|guess',
-  'convert*|scale*|scaling|extrapolat*|translat*|equivalent|calculat*|work_out|adapt*|apply',
+  'convert*|scale_the|scale_it|scale_that|scaled|scaling|extrapolat*|translat*|equivalent|calculat*|work_out|adapt*|apply',
   'design|build|create|write|make|plan|pick|choose',
   `what|which|much|many|when to ${USE}`,
 ]);
@@ -120,6 +167,7 @@ export const REPORTING_IDIOM = new PhraseSet([
   'say|says|state|states ... should',
   'my ... label|leaflet|insert',
   'if any|so',
+  'explain ... to me',
   'summari*|quote|explain ... ... for me',
   'could|would you summari*|quote|explain',
 ]);
