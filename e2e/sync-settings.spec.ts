@@ -68,6 +68,24 @@ test('Home says that sync was turned off, until the notice is dismissed', async 
   await expect(app.getText('Sync was turned off')).toBeHidden();
 });
 
+test('Home warns that doses may be missing until the phone is online again', async ({ app }) => {
+  await enableSync(app);
+  await app.pressButton('Back');
+  await app.callApi('setDevState', { isAirplaneMode: true });
+  await expect(app.getText('Cannot sync right now')).toBeVisible();
+  await app.callApi('setDevState', { isAirplaneMode: false });
+  await expect(app.getText('Cannot sync right now')).toBeHidden();
+});
+
+test('Log dose warns that doses may be missing while the server fails', async ({ app }) => {
+  await app.callApi('setDevState', { syncMode: 'fail' });
+  await getSyncSwitch(app).click();
+  await app.pressButton('Back');
+  await app.pressButton('Log a dose');
+  await app.getHeading('Log dose').waitFor();
+  await expect(app.getText('Cannot sync right now')).toBeVisible();
+});
+
 test('erasing the server’s copy turns sync off and keeps the records', async ({ app }) => {
   await enableSync(app);
   await app.pressButton('Erase the server’s copy');

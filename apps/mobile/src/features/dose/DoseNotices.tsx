@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useCurrentTime } from '../../data/current-time';
 import type { StoredDoseContext } from '../../data/dose-logs/dose-context';
 import { describeDoseWarning } from '../../parts/dose/warning-text';
+import { SyncIncompleteNotice } from '../../parts/sync/SyncIncompleteNotice';
 import { formatDateTime } from '../../ui/format/dates';
 import { Notice } from '../../ui/Notice';
 import { type DoseFormState, toScheduledFor } from './dose-form-state';
@@ -33,6 +34,7 @@ export function DoseNotices({ state, context }: DoseNoticesProps): ReactElement 
     : 'none yet';
   return (
     <>
+      {!context.savedLog && <SyncIncompleteNotice />}
       {countsAs.value === null && (
         <Notice
           tone="caution"
