@@ -2,7 +2,7 @@ import type { Occurrence } from '@drawline/core/schedule';
 import { getSiteLabel } from '@drawline/core/sites';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { resumeCourse } from '../../data/courses/course-commands';
 import { useCurrentTime } from '../../data/current-time';
 import { useDatabase } from '../../data/database/hooks';
@@ -12,6 +12,9 @@ import { formatTime } from '../../ui/format/dates';
 import { Text } from '../../ui/Text';
 import { useAsyncAction } from '../../ui/use-async-action';
 import { openLogDose } from './open-log-dose';
+
+/** Fits the longest word of a site's label at the default text size. */
+const MIN_SITE_WIDTH = 80;
 
 interface VialActionsProps {
   entry: StackEntry;
@@ -31,6 +34,7 @@ export function VialActions({
 }: VialActionsProps): ReactElement {
   const { vial, name, status, dosesLeft } = entry;
   const database = useDatabase();
+  const { fontScale } = useWindowDimensions();
   const { timeZone } = useCurrentTime();
   const resumeAction = useAsyncAction(() =>
     database.write((transaction) => resumeCourse(transaction, vial.courseId)),
@@ -48,11 +52,12 @@ export function VialActions({
   return (
     <>
       {dueOccurrence && (
-        <View className="flex-row items-center gap-3 border-t border-divider pt-3">
+        <View className="flex-row flex-wrap items-center gap-3 border-t border-divider pt-3">
           <Pressable
             role="button"
             onPress={() => openLogDose(vial.courseId)}
             className="min-h-12 flex-1 justify-center active:opacity-60"
+            style={{ minWidth: MIN_SITE_WIDTH * fontScale }}
           >
             <Text variant="caption">Site: {getSiteLabel(siteId)}</Text>
             <Text variant="captionStrong" color="brand">

@@ -4,6 +4,9 @@ import { Text } from '../Text';
 import { usePalette } from '../theme/hooks';
 import { CONTROL_CLASS, Field, type FieldProps } from './Field';
 
+/** A half-width field clips larger digits, so that 2500 would read as 250. */
+const MAX_AMOUNT_FONT_SCALE = 1.25;
+
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;
   /** Shown inside the field and appended to its accessible name, as in "Water (mL)". */
@@ -39,8 +42,11 @@ export function TextField({
             <TextInput
               aria-label={unit === undefined ? label : `${label} (${unit})`}
               placeholderTextColor={palette.muted}
+              maxFontSizeMultiplier={isNumeric ? MAX_AMOUNT_FONT_SCALE : undefined}
+              // iOS scrolls a multiline field above the keyboard only if the field itself does not scroll.
+              scrollEnabled={!inputProps.multiline}
               textAlignVertical={inputProps.multiline ? 'top' : 'center'}
-              className={`min-w-0 flex-1 bg-transparent px-0 py-2.5 text-ink web:outline-none ${isNumeric ? 'font-monoStrong text-[18px]' : 'font-sans text-[16px]'} ${inputProps.multiline ? 'max-h-40 min-h-16' : 'min-h-[46px]'}`}
+              className={`min-w-0 flex-1 bg-transparent px-0 py-2.5 text-ink web:outline-none ${isNumeric ? 'font-monoStrong text-[18px]' : 'font-sans text-[16px]'} ${inputProps.multiline ? 'min-h-16' : 'min-h-[46px]'}`}
               onFocus={(event) => {
                 setIsFocused(true);
                 onFocus?.(event);
@@ -52,7 +58,12 @@ export function TextField({
               {...inputProps}
             />
             {unit !== undefined && (
-              <Text aria-hidden variant="caption" color="muted">
+              <Text
+                aria-hidden
+                variant="caption"
+                color="muted"
+                maxFontSizeMultiplier={MAX_AMOUNT_FONT_SCALE}
+              >
                 {unit}
               </Text>
             )}
