@@ -112,6 +112,20 @@ test('last night’s dose stays after midnight until its six hours end', async (
   await expect(getHomeCard(app).getByText('22:00 due')).toBeHidden();
 });
 
+test('logging last night’s dose does not reorder the cards', async ({ app, page }) => {
+  const schedule = { times: ['22:00'] };
+  await app.launchApp({
+    now: '2027-02-02T00:05:00-05:00',
+    plan: 'lifetime',
+    records: ['Peptide A', 'Peptide B'].map((customName) =>
+      buildStartedCourse({ vial: { customName }, schedule }),
+    ),
+  });
+  const firstCard = page.getByRole('group', { name: /^Peptide/ }).first();
+  await firstCard.getByRole('button', { name: /^Log 22:00/ }).click();
+  await expect(firstCard).toContainText('Last doseToday, 00:05');
+});
+
 test('Resume makes the dose of a paused course due again', async ({ app }) => {
   await app.launchApp({
     now: '2027-02-01T07:00:00-05:00',

@@ -49,15 +49,17 @@ function OccurrenceBadges({ occurrences }: { occurrences: GradedOccurrence[] }):
   );
   const showsDates = dateGroups.some(([date]) => date !== today);
   return dateGroups.map(([date, dateOccurrences]) => (
-    <View key={date} className="flex-row flex-wrap items-center gap-1.5">
+    <View key={date} className="flex-row gap-1.5">
       {showsDates && (
-        <Text variant="caption" color="muted" className="min-w-[72px]">
+        <Text variant="caption" color="muted" className="min-w-[72px] pt-1">
           {formatRelativeDate(date, today)}
         </Text>
       )}
-      {dateOccurrences.map((occurrence) => (
-        <OccurrenceBadge key={occurrence.at} occurrence={occurrence} showsTime />
-      ))}
+      <View className="flex-1 flex-row flex-wrap gap-1.5">
+        {dateOccurrences.map((occurrence) => (
+          <OccurrenceBadge key={occurrence.at} occurrence={occurrence} showsTime />
+        ))}
+      </View>
     </View>
   ));
 }

@@ -1,7 +1,7 @@
 import { calculateDraw } from '@drawline/core/draw';
 import { type CourseAgenda, getCourseAgenda } from '@drawline/core/logging';
 import { findPauseAt, findQuickLogOccurrence, type Occurrence } from '@drawline/core/schedule';
-import type { DeviceTime } from '@drawline/core/time';
+import { type DeviceTime, type EpochMs, getToday } from '@drawline/core/time';
 import { partition, sortBy } from 'es-toolkit/array';
 import type { StackEntry } from '../../data/vials/stack';
 
@@ -28,11 +28,20 @@ export function listStackSections(entries: StackEntry[], deviceTime: DeviceTime)
   return [
     {
       title: 'Today',
-      agendaEntries: sortBy(today, [({ agenda }) => agenda.currentOccurrences[0]?.at]),
+      agendaEntries: sortBy(today, [({ agenda }) => getSortInstant(agenda, deviceTime)]),
     },
     { title: 'Later', agendaEntries: sortBy(later, [({ agenda }) => agenda.nextOccurrence?.at]) },
     { title: 'Paused or ended', agendaEntries: inactive },
   ].filter(({ agendaEntries }) => agendaEntries.length > 0);
+}
+
+/** Prefers today's first dose to last night's, which leaves the agenda when it is logged. */
+function getSortInstant(
+  { currentOccurrences }: CourseAgenda,
+  deviceTime: DeviceTime,
+): EpochMs | undefined {
+  const today = getToday(deviceTime);
+  return (currentOccurrences.find(({ date }) => date === today) ?? currentOccurrences[0])?.at;
 }
 
 /** A dose larger than its vial has no draw, so it must be corrected in the form. */
