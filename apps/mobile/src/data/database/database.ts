@@ -81,6 +81,8 @@ export class Database {
       priority,
     );
     for (const listener of this.listeners) listener(changes);
+    // Waits for the reads that the listeners queued, so that the caller cannot navigate to stale data.
+    await this.queue.enqueueTask(() => Promise.resolve(), 'foreground');
     return result;
   }
 
