@@ -83,7 +83,7 @@ function CompoundRow({ compound }: { compound: Compound }): ReactElement {
           .join(' · ')}
         trailing={
           isLocked && (
-            <View role="img" aria-label="Premium">
+            <View role="img" aria-label="Premium" collapsable={false}>
               <Icon icon={Lock} size={16} />
             </View>
           )
