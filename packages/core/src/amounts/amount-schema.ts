@@ -16,6 +16,7 @@ export function describeAmountError(error: AmountError, { unit, min, max }: Amou
       return {
         syntax: 'Use digits with at most one point or comma.',
         unit: `This field is in ${unit}. Enter the amount in ${unit}.`,
+        iu: `IU is not the same as ${unit}, and Drawline cannot convert it.`,
         length: `Use at most ${MAX_AMOUNT_TEXT_LENGTH} characters.`,
         precision: `Use at most ${MAX_DECIMAL_PLACES} decimal places.`,
       }[error.cause];

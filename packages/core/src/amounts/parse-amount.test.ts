@@ -21,7 +21,7 @@ describe('parseAmount', () => {
   );
 
   test('does not read IU as syringe units', () => {
-    expect(parseAmount('10 IU', units)).toEqual({ status: 'invalid', cause: 'unit' });
+    expect(parseAmount('10 IU', units)).toEqual({ status: 'invalid', cause: 'iu' });
   });
 
   test('rejects an excess over the maximum that a double would lose', () => {
@@ -72,6 +72,7 @@ describe('createAmountSchema', () => {
     ['0.4', 'Too small. Enter 0.5 to 10 mL.'],
     ['11', 'Too large. Enter 0.5 to 10 mL.'],
     ['1..2', 'Use digits with at most one point or comma.'],
+    ['2 IU', 'IU is not the same as mL, and Drawline cannot convert it.'],
     ['2 cc', 'This field is in mL. Enter the amount in mL.'],
     ['1.00000000001', 'Use at most 10 decimal places.'],
     ['1'.repeat(41), 'Use at most 40 characters.'],

@@ -14,7 +14,7 @@ export interface AmountReading {
 
 export type AmountError =
   | { status: 'empty' }
-  | { status: 'invalid'; cause: 'syntax' | 'unit' | 'length' | 'precision' }
+  | { status: 'invalid'; cause: 'syntax' | 'unit' | 'iu' | 'length' | 'precision' }
   | { status: 'ambiguous'; readings: AmountReading[] }
   | { status: 'out-of-range'; value: number };
 
@@ -30,6 +30,7 @@ export function parseAmount(text: string, spec: AmountSpec): AmountResult {
     /^([\d.,]+)\s*([a-z\u00b5\u03bc]*)$/.exec(trimmedText.toLowerCase()) ?? [];
   const [, integerDigits = '', fractionDigits = ''] = DECIMAL_PATTERN.exec(numberText) ?? [];
   if (integerDigits === '' && fractionDigits === '') return { status: 'invalid', cause: 'syntax' };
+  if (unitText === 'iu') return { status: 'invalid', cause: 'iu' };
   if (!isAcceptedUnit(unitText, spec)) return { status: 'invalid', cause: 'unit' };
 
   const value = Number(`${integerDigits}.${fractionDigits}`);
