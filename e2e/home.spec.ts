@@ -122,7 +122,7 @@ test('logging last night’s dose does not reorder the cards', async ({ app, pag
     ),
   });
   const firstCard = page.getByRole('group', { name: /^Peptide/ }).first();
-  await firstCard.getByRole('button', { name: /^Log 22:00/ }).click();
+  await firstCard.getByRole('button', { name: /^Log yesterday’s 22:00/ }).click();
   await expect(firstCard).toContainText('Last doseToday, 00:05');
 });
 

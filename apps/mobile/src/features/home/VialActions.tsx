@@ -1,14 +1,15 @@
 import type { Occurrence } from '@drawline/core/schedule';
 import { getSiteLabel } from '@drawline/core/sites';
+import { toLocalDateTime } from '@drawline/core/time';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 import { resumeCourse } from '../../data/courses/course-commands';
-import { useCurrentTime } from '../../data/current-time';
+import { type CurrentTime, useCurrentTime } from '../../data/current-time';
 import { useDatabase } from '../../data/database/hooks';
 import type { StackEntry } from '../../data/vials/stack';
 import { Button } from '../../ui/Button';
-import { formatTime } from '../../ui/format/dates';
+import { formatClockTime } from '../../ui/format/dates';
 import { Text } from '../../ui/Text';
 import { useAsyncAction } from '../../ui/use-async-action';
 import { openLogDose } from './open-log-dose';
@@ -35,7 +36,7 @@ export function VialActions({
   const { vial, name, status, dosesLeft } = entry;
   const database = useDatabase();
   const { fontScale } = useWindowDimensions();
-  const { timeZone } = useCurrentTime();
+  const currentTime = useCurrentTime();
   const resumeAction = useAsyncAction(() =>
     database.write((transaction) => resumeCourse(transaction, vial.courseId)),
   );
@@ -65,8 +66,8 @@ export function VialActions({
             </Text>
           </Pressable>
           <Button
-            label={`Log ${formatTime(dueOccurrence.at, timeZone)}`}
-            accessibilityLabel={`Log ${formatTime(dueOccurrence.at, timeZone)} dose of ${name}`}
+            label={`Log ${describeDueTime(dueOccurrence, currentTime)}`}
+            accessibilityLabel={`Log ${describeDueTime(dueOccurrence, currentTime)} dose of ${name}`}
             className="max-w-[60%]"
             onPress={() => onQuickLog(dueOccurrence)}
           />
@@ -81,4 +82,11 @@ export function VialActions({
       )}
     </>
   );
+}
+
+/** A dose is due within hours of its time, so its date is at most one day from today. */
+function describeDueTime({ at }: Occurrence, { timeZone, today }: CurrentTime): string {
+  const { date, time } = toLocalDateTime(at, timeZone);
+  if (date === today) return formatClockTime(time);
+  return `${date < today ? 'yesterday’s' : 'tomorrow’s'} ${formatClockTime(time)}`;
 }
