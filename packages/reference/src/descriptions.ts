@@ -28,7 +28,7 @@ export const SECTION_TITLES: Record<SectionName, string> = {
 /** Explains where `shelfLifeDays` comes from. Pass null for a compound outside the reference. */
 export function describeShelfLife(compound: Compound | null): string {
   if (compound?.shelfLifeBasis !== 'label') {
-    return `${DEFAULT_SHELF_LIFE_DAYS} days is a default: the convention for an opened vial with a preservative. It says nothing about potency.`;
+    return `Drawline’s default shelf life is ${DEFAULT_SHELF_LIFE_DAYS} days, the convention for an opened vial with a preservative. It says nothing about potency.`;
   }
   const { shelfLifeDays } = compound;
   const periodText = shelfLifeDays === 1 ? '1 day' : `${shelfLifeDays} days`;

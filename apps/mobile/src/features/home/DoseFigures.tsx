@@ -11,6 +11,7 @@ import {
   describeShortage,
   describeTooSmall,
 } from '../../parts/draw/draw-text';
+import { joinAmountsToUnits } from '../../ui/format/line-breaks';
 import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
 
@@ -45,7 +46,7 @@ export function DoseFigures({ entry }: { entry: StackEntry }): ReactElement {
         </View>
         {roundingText !== null && (
           <Text variant="caption" color="muted">
-            {roundingText}
+            {joinAmountsToUnits(roundingText)}
           </Text>
         )}
         {vial.blend.length > 0 && (

@@ -70,7 +70,7 @@ function MovePreview({ entry, scheduleZone, version }: TimeZoneMove): ReactEleme
   return (
     <View className="gap-2 border-t border-divider pt-3">
       <View className="gap-0.5">
-        <Text variant="captionStrong">Next dose of {name}</Text>
+        <Text variant="captionStrong">Next dose of {name}, on this phone’s clock</Text>
         <FigureRow
           label={`Home (${formatTimeZone(scheduleZone)})`}
           value={describeNextDose(course)}

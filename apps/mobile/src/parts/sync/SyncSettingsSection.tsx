@@ -82,8 +82,8 @@ function SyncSettings({ engine }: { engine: SyncEngine }): ReactElement {
       </Text>
       {cloudSync && (
         <Text variant="caption" color="muted">
-          A phone syncs only while Drawline is open, so it can remind you of a dose that you already
-          logged on another.
+          A phone syncs only while Drawline is open, so it may still remind you of a dose that you
+          already logged on another.
         </Text>
       )}
     </>

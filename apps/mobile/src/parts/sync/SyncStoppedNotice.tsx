@@ -8,7 +8,7 @@ import { useAsyncAction } from '../../ui/use-async-action';
 
 const STOP_MESSAGES = {
   'group-erased':
-    'The server’s copy was erased. This phone keeps its records, but no longer shows doses logged on your other phones.',
+    'The server’s copy was erased. This phone keeps its records, but no longer receives doses logged on your other phones.',
   'key-missing':
     'The sync code does not move to a new phone. Your records are here. Enter the code from another phone in Settings to sync again.',
 };
