@@ -4,7 +4,7 @@ import { ALL_TABLES, type Database, openDatabase } from '../../src/data/database
 import { DEFAULT_NOW, DEFAULT_TIME_ZONE } from './record-builders';
 import { createInMemorySqlite } from './sql-js';
 
-export function createManualClock(initialTime = DEFAULT_NOW, initialTimeZone = DEFAULT_TIME_ZONE) {
+function createManualClock(initialTime = DEFAULT_NOW, initialTimeZone = DEFAULT_TIME_ZONE) {
   const listeners = new Set<() => void>();
   let now = Date.parse(initialTime);
   let timeZone = initialTimeZone;
