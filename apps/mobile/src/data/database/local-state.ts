@@ -16,11 +16,15 @@ export async function readLocalState<State>(
   return schema.parse(row?.value ?? {});
 }
 
-export async function writeLocalState(
+/** Merges `patch` into the stored state and validates the result. */
+export async function updateLocalState<State extends object>(
   { orm, changes }: Transaction,
   key: LocalStateKey,
-  value: object,
+  schema: z.ZodType<State>,
+  patch: Partial<State>,
 ): Promise<void> {
+  const state = await readLocalState(orm, key, schema);
+  const value = schema.parse({ ...state, ...patch });
   await orm
     .insert(localState)
     .values({ key, value })

@@ -7,7 +7,7 @@ import {
 import { chunk } from 'es-toolkit/array';
 import { z } from 'zod';
 import type { Orm, Transaction } from '../database/database';
-import { readLocalState, writeLocalState } from '../database/local-state';
+import { readLocalState, updateLocalState } from '../database/local-state';
 import {
   deleteRecord,
   MAX_ROWS_PER_STATEMENT,
@@ -32,8 +32,7 @@ export async function updateHealthState(
   transaction: Transaction,
   patch: Partial<HealthState>,
 ): Promise<void> {
-  const state = await readHealthState(transaction.orm);
-  await writeLocalState(transaction, 'healthState', { ...state, ...patch });
+  await updateLocalState(transaction, 'healthState', healthStateSchema, patch);
 }
 
 /** Resets `lastSyncedAt`, because a new grant changes how far back the store can be read. */

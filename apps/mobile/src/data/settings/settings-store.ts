@@ -1,6 +1,6 @@
 import { type Settings, settingsSchema } from '@drawline/core/records';
 import type { Orm, Transaction } from '../database/database';
-import { readLocalState, writeLocalState } from '../database/local-state';
+import { readLocalState, updateLocalState } from '../database/local-state';
 
 export function readSettings(orm: Orm): Promise<Settings> {
   return readLocalState(orm, 'settings', settingsSchema);
@@ -10,6 +10,5 @@ export async function updateSettings(
   transaction: Transaction,
   patch: Partial<Settings>,
 ): Promise<void> {
-  const settings = await readSettings(transaction.orm);
-  await writeLocalState(transaction, 'settings', settingsSchema.parse({ ...settings, ...patch }));
+  await updateLocalState(transaction, 'settings', settingsSchema, patch);
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Orm, Transaction } from '../database/database';
-import { readLocalState, writeLocalState } from '../database/local-state';
+import { readLocalState, updateLocalState } from '../database/local-state';
 import { unreadableRecords } from '../schema';
 import { updateSettings } from '../settings/settings-store';
 import { enqueueAllRecords } from './sync-queue';
@@ -25,8 +25,7 @@ export async function updateSyncState(
   transaction: Transaction,
   patch: Partial<SyncState>,
 ): Promise<void> {
-  const state = await readSyncState(transaction.orm);
-  await writeLocalState(transaction, 'syncState', { ...state, ...patch });
+  await updateLocalState(transaction, 'syncState', syncStateSchema, patch);
 }
 
 /** Discards the cursor and every acknowledgement, so that all records are pushed and pulled again. */
