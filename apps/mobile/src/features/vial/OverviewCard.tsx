@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useCurrentTime } from '../../data/current-time';
 import type { StackEntry } from '../../data/vials/stack';
+import { describeSolution } from '../../parts/draw/draw-text';
 import { LevelBar } from '../../parts/vial/LevelBar';
 import { getVialAccent } from '../../parts/vial/vial-alerts';
 import { VialBadges } from '../../parts/vial/VialBadges';
@@ -23,9 +24,7 @@ export function OverviewCard({ entry }: { entry: StackEntry }): ReactElement {
           <Text role="heading" aria-level={2} variant="title">
             {name}
           </Text>
-          <Text variant="mono">
-            {formatAmount(vial.vialMg)} mg in {formatAmount(vial.waterMl)} mL
-          </Text>
+          <Text variant="mono">{describeSolution(vial)}</Text>
           {vial.blend.map((component, index) => (
             <Text key={index} variant="caption" color="muted">
               with {formatAmount(component.vialMg)} mg {component.name}

@@ -1,5 +1,5 @@
 import { previewRegrade } from '@drawline/core/adherence';
-import { formatAmount, formatDose } from '@drawline/core/amounts';
+import { formatDose } from '@drawline/core/amounts';
 import { formatDoseUnits } from '@drawline/core/draw';
 import type { Vial } from '@drawline/core/records';
 import { planScheduleChange, type ScheduleChange } from '@drawline/core/vials';
@@ -11,13 +11,13 @@ import { formatDate } from '../../ui/format/dates';
 import { playWarningHaptic } from '../../ui/haptics';
 import { requestChoice, requestConfirmation, showAlert } from '../../ui/overlays/dialog-store';
 import { describeShortGap } from '../dose/short-gap-text';
+import { describeSolution } from '../draw/draw-text';
 import { describeRegrade } from '../schedule-form/schedule-text';
 
 const CANCEL_LABEL = 'Keep editing';
 
-function describeSolution(vial: Vial): string {
-  const solutionText = `${formatAmount(vial.vialMg)} mg in ${formatAmount(vial.waterMl)} mL`;
-  return `${formatDoseUnits(vial)} for ${formatDose(vial.doseMcg, vial.doseUnit)}\n(${solutionText})`;
+function describeVialDraw(vial: Vial): string {
+  return `${formatDoseUnits(vial)} for ${formatDose(vial.doseMcg, vial.doseUnit)}\n(${describeSolution(vial)})`;
 }
 
 /** Resolves to true without asking if `vialMg` and `waterMl` are unchanged. */
@@ -27,8 +27,8 @@ export async function confirmSolutionChange(vial: Vial, editedVial: Vial): Promi
   return requestConfirmation({
     title: 'Change what is in this vial?',
     message: [
-      `Before: ${describeSolution(vial)}`,
-      `After: ${describeSolution(editedVial)}`,
+      `Before: ${describeVialDraw(vial)}`,
+      `After: ${describeVialDraw(editedVial)}`,
       'Do this only to correct a mistake. If you mixed a new vial, use Replace vial. Doses already logged do not change.',
     ].join('\n\n'),
     confirmLabel: 'Change the amounts',
